@@ -1,0 +1,4 @@
+export * from './enumerate';
+export * from './passage';
+export * from './proof';
+export * from './trees';

@@ -1,0 +1,35 @@
+export const TOPICS = ['fundamentals', 'practical', 'pitfalls', 'advanced'] as const;
+export type Topic = (typeof TOPICS)[number];
+
+export const SUBTOPICS = [
+  'basics',
+  'traversal',
+  'recursion',
+  'bst',
+  'balancing',
+  'heaps',
+  'tries',
+  'indexes',
+] as const;
+export type Subtopic = (typeof SUBTOPICS)[number];
+
+/** What scheduling needs to know of a question, without its text. */
+export interface CatalogEntry {
+  id: string;
+  topic: Topic;
+  subtopic: Subtopic;
+}
+
+export interface Question extends CatalogEntry {
+  stem: string;
+  options: string[];
+  correctIndex: number;
+  explanation: string;
+  difficulty: 1 | 2 | 3;
+}
+
+export interface Catalog {
+  contentVersion: number;
+  /** In teaching order. */
+  entries: readonly CatalogEntry[];
+}
