@@ -1,0 +1,12 @@
+import assert from 'node:assert/strict';
+
+import { find, numbersAre, type Proof } from '@/content/kit';
+import { bstRemove } from '@/content/reference/bst';
+
+export const proof: Proof = ({ stem, explanation }) => {
+  const after = bstRemove(stem.binary(), Number(stem.match(/Delete (\d+)/)));
+  assert(after);
+  assert.deepEqual(explanation.binary(), after);
+  const { left } = find(after, Number(stem.match(/left child of (\d+)/)));
+  return left ? numbersAre(after.val, left.val) : numbersAre(after.val);
+};

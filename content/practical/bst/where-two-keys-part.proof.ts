@@ -1,0 +1,16 @@
+import assert from 'node:assert/strict';
+
+import { numbersAre, numbersIn, pathTo, type Proof, values } from '@/content/kit';
+import { highlightedKeys } from '@/content/reference/bst';
+
+export const proof: Proof = ({ stem, explanation }) => {
+  const root = stem.binary();
+  const [call] = stem.inline;
+  const returned = stem.run<number>(call, { root });
+
+  const [toFirst, toSecond] = numbersIn(call).map((key) => values(pathTo(root, key)));
+  const shared = toFirst.filter((key) => toSecond.includes(key));
+  assert.equal(returned, shared.at(-1));
+  assert.deepEqual(highlightedKeys(explanation), shared);
+  return numbersAre(returned);
+};
