@@ -1,0 +1,41 @@
+import assert from 'node:assert/strict';
+
+import {
+  inorder,
+  postorder,
+  preorder,
+  type Proof,
+  same,
+  shapesUpTo,
+  type Tree,
+  type TreeNode,
+  values,
+} from '@/content/kit';
+import { printedBy } from '@/content/reference/traversal';
+
+/** The captions of the stem's trees, in the order they are drawn. */
+const TREE_NAMES = ['Tree W', 'Tree X', 'Tree Y', 'Tree Z'];
+
+export const proof: Proof = ({ stem, explanation }) => {
+  const exposesBug = (root: TreeNode): boolean => {
+    const printed: number[] = [];
+    stem.run('postorder(root)', {
+      root,
+      console: { log: (val: number): number => printed.push(val) },
+      inorder: (subtree: Tree): number => printed.push(...values(inorder(subtree))),
+    });
+    return !same(printed, values(postorder(root)));
+  };
+  for (const root of shapesUpTo(5)) {
+    const belowRoot = preorder(root).slice(1);
+    assert.equal(
+      exposesBug(root),
+      belowRoot.some(({ right }) => right !== null),
+    );
+    assert.deepEqual(
+      printedBy(explanation.code[0], { root }, 'postorder(root)'),
+      values(postorder(root)),
+    );
+  }
+  return (option) => exposesBug(stem.binary(TREE_NAMES.indexOf(option)));
+};

@@ -1,0 +1,14 @@
+import assert from 'node:assert/strict';
+
+import { preorder, type Proof, shapesUpTo, values, wordsAre } from '@/content/kit';
+import { printedBy } from '@/content/reference/traversal';
+
+export const proof: Proof = ({ stem, explanation }) => {
+  for (const root of shapesUpTo(5)) {
+    assert.deepEqual(printedBy(explanation.code[0], { root }), values(preorder(root)));
+  }
+  const root = stem.binary<string>();
+  const printed = printedBy(stem.code[0], { root });
+  assert.notDeepEqual(printed, values(preorder(root)));
+  return wordsAre(...printed);
+};
