@@ -1,0 +1,14 @@
+import assert from 'node:assert/strict';
+
+import { bstInsert, children, find, numbersAre, type Proof, values } from '@/content/kit';
+import { avlInsert, isAvl } from '@/content/reference/avl';
+
+export const proof: Proof = ({ stem, explanation }) => {
+  const root = stem.binary();
+  assert.ok(isAvl(root));
+  const key = Number(stem.match(/You insert (\d+)/));
+  const repaired = avlInsert(root, key);
+  assert.deepEqual(explanation.binary(0), bstInsert(root, key));
+  assert.deepEqual(explanation.binary(1), repaired);
+  return numbersAre(...values(children(find(repaired, Number(stem.match(/does node (\d+)/))))));
+};
