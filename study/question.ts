@@ -13,17 +13,17 @@ export const SUBTOPICS = [
 ] as const;
 export type Subtopic = (typeof SUBTOPICS)[number];
 
-/** What scheduling needs to know of a question, without its text. */
+/** What scheduling and scoring need to know of a question, without its text. */
 export interface CatalogEntry {
   id: string;
   topic: Topic;
   subtopic: Subtopic;
+  correctIndex: number;
 }
 
 export interface Question extends CatalogEntry {
   stem: string;
   options: string[];
-  correctIndex: number;
   explanation: string;
   difficulty: 1 | 2 | 3;
 }
@@ -32,4 +32,12 @@ export interface Catalog {
   contentVersion: number;
   /** In teaching order. */
   entries: readonly CatalogEntry[];
+}
+
+export function entryOf({ entries }: Catalog, id: string): CatalogEntry | undefined {
+  return entries.find((entry) => entry.id === id);
+}
+
+export function idsOfEntries(entries: readonly CatalogEntry[]): string[] {
+  return entries.map(({ id }) => id);
 }
