@@ -1,9 +1,5 @@
-import { copy, node, type Tree, type TreeNode } from './trees';
-
-/** The whole numbers from `first` to `last`, both included. */
-export function range(first: number, last: number): number[] {
-  return Array.from({ length: Math.max(0, last - first + 1) }, (_, index) => first + index);
-}
+import { range } from './numbers';
+import { copy, labelledInPreorder, node, type Tree, type TreeNode } from './trees';
 
 function shapesOver(first: number, last: number): Tree[] {
   if (first > last) return [null];
@@ -24,6 +20,11 @@ export function shapesUpTo(most: number): TreeNode[] {
   return range(1, most).flatMap(shapes);
 }
 
+/** Every tree whose preorder reads `labels`. */
+export function treesWithPreorder<Value>(labels: readonly Value[]): TreeNode<Value>[] {
+  return shapes(labels.length).map((shape) => labelledInPreorder(shape, labels));
+}
+
 export function permutations<Item>(items: readonly Item[]): Item[][] {
   if (items.length === 0) return [[]];
   return items.flatMap((item, index) =>
@@ -33,8 +34,4 @@ export function permutations<Item>(items: readonly Item[]): Item[][] {
 
 export function subsets<Item>(items: readonly Item[]): Item[][] {
   return items.reduce<Item[][]>((all, item) => all.flatMap((set) => [set, [...set, item]]), [[]]);
-}
-
-export function sum(numbers: readonly number[]): number {
-  return numbers.reduce((total, value) => total + value, 0);
 }

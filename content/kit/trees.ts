@@ -1,5 +1,7 @@
 import { childrenOf, type DiagramNode, parseDiagram } from '@/study/diagram/parse';
 
+import { sum } from './numbers';
+
 /** The node that code in a stem works on. */
 export interface TreeNode<Value = number> {
   val: Value;
@@ -64,6 +66,10 @@ export function levels<Value>(root: Tree<Value>): TreeNode<Value>[][] {
   return rows;
 }
 
+export function levelOrder<Value>(root: Tree<Value>): TreeNode<Value>[] {
+  return levels(root).flat();
+}
+
 export function values<Value>(nodes: readonly { val: Value }[]): Value[] {
   return nodes.map(({ val }) => val);
 }
@@ -74,11 +80,23 @@ export function isLeaf<Value>(candidate: TreeNode<Value>): boolean {
 
 /** In edges: a leaf is 0 and the empty tree is −1. */
 export function height<Value>(root: Tree<Value>): number {
-  return levels(root).length - 1;
+  return root ? 1 + Math.max(height(root.left), height(root.right)) : -1;
 }
 
 export function size<Value>(root: Tree<Value>): number {
   return preorder(root).length;
+}
+
+export function sumOf(root: Tree): number {
+  return sum(values(preorder(root)));
+}
+
+/** Numbered as in a heap, a complete tree uses no slot beyond its size. */
+export function isComplete<Value>(root: Tree<Value>): boolean {
+  const count = size(root);
+  const fits = (top: Tree<Value>, slot: number): boolean =>
+    !top || (slot <= count && fits(top.left, 2 * slot) && fits(top.right, 2 * slot + 1));
+  return fits(root, 1);
 }
 
 /** The nodes from the root down to the one holding `val`. */
@@ -95,22 +113,35 @@ export function find<Value>(root: Tree<Value>, val: Value): TreeNode<Value> {
   return found;
 }
 
+export function parentIn<Value>(root: Tree<Value>, val: Value): TreeNode<Value> {
+  const parent = pathTo(root, val).at(-2);
+  if (!parent) throw new Error(`the tree has no parent of ${val}`);
+  return parent;
+}
+
+/** How many edges lie between the ends of two paths down from one root. */
+export function edgesBetween<Step>(first: readonly Step[], second: readonly Step[]): number {
+  const shared = first.filter((step) => second.includes(step));
+  return first.length + second.length - 2 * shared.length;
+}
+
+/** The same shape with new values, which are asked for in preorder. */
+export function mapValues<From, To>(
+  { val, left, right }: TreeNode<From>,
+  change: (val: From) => To,
+): TreeNode<To> {
+  return node(change(val), left && mapValues(left, change), right && mapValues(right, change));
+}
+
+/** A copy of `shape` whose preorder reads `labels`. */
+export function labelledInPreorder<Value>(
+  shape: TreeNode<unknown>,
+  labels: readonly Value[],
+): TreeNode<Value> {
+  let next = 0;
+  return mapValues(shape, () => labels[next++]);
+}
+
 export function copy<Value>(root: TreeNode<Value>): TreeNode<Value> {
-  return node(root.val, root.left && copy(root.left), root.right && copy(root.right));
-}
-
-/** A new BST with `key` added as a leaf. */
-export function bstInsert(root: Tree, key: number): TreeNode {
-  if (!root) return node(key);
-  return key < root.val
-    ? node(root.val, bstInsert(root.left, key), root.right)
-    : node(root.val, root.left, bstInsert(root.right, key));
-}
-
-export function bstOf(keys: readonly number[]): Tree {
-  return keys.reduce<Tree>(bstInsert, null);
-}
-
-export function isBst(root: Tree): boolean {
-  return values(inorder(root)).every((key, index, keys) => index === 0 || keys[index - 1] < key);
+  return mapValues(root, (val) => val);
 }

@@ -1,15 +1,19 @@
-import { inorder, node, preorder, type Tree, type TreeNode } from '@/content/kit';
+import {
+  height,
+  inorder,
+  node,
+  preorder,
+  size,
+  type Tree,
+  type TreeNode,
+  values,
+} from '@/content/kit';
 
 // Nothing here changes its argument: each function returns a new tree that may share subtrees.
 
-/** The kit's `height` builds every level, which is too slow to call at each step of an update. */
-function quickHeight(root: Tree): number {
-  return root ? 1 + Math.max(quickHeight(root.left), quickHeight(root.right)) : -1;
-}
-
 /** Left height minus right height. */
-export function balance({ left, right }: TreeNode): number {
-  return quickHeight(left) - quickHeight(right);
+export function balance({ left, right }: TreeNode<unknown>): number {
+  return height(left) - height(right);
 }
 
 export function isUnbalanced(candidate: TreeNode): boolean {
@@ -18,9 +22,7 @@ export function isUnbalanced(candidate: TreeNode): boolean {
 
 /** The keys of the nodes that break the AVL rule, in ascending order. */
 export function unbalancedKeys(root: Tree): number[] {
-  return inorder(root)
-    .filter(isUnbalanced)
-    .map(({ val }) => val);
+  return values(inorder(root).filter(isUnbalanced));
 }
 
 export function isAvl(root: Tree): boolean {
@@ -78,6 +80,6 @@ export function sparsestAvl(treeHeight: number): Tree {
 /** The greatest height that an AVL tree of `count` nodes can have. */
 export function tallestAvlHeight(count: number): number {
   let tallest = 0;
-  while (preorder(sparsestAvl(tallest + 1)).length <= count) tallest += 1;
+  while (size(sparsestAvl(tallest + 1)) <= count) tallest += 1;
   return tallest;
 }

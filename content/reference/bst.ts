@@ -1,5 +1,4 @@
-import { inorder, node, type Passage, type Tree, values } from '@/content/kit';
-import { nodesOf } from '@/study/diagram/parse';
+import { inorder, node, type Tree, type TreeNode, values } from '@/content/kit';
 
 /** The keys from left to right, which is ascending order in a valid BST. */
 export function keysOf(root: Tree): number[] {
@@ -23,44 +22,18 @@ export function bstRemove(root: Tree, key: number): Tree {
   return node(successor, root.left, bstRemove(root.right, successor));
 }
 
-/** A shortest BST of the keys `first` to `last`. Nodes are made when read, so it may be huge. */
-export function balancedBst(first: number, last: number): Tree {
-  if (first > last) return null;
-  const middle = Math.floor((first + last) / 2);
-  return {
-    val: middle,
-    get left(): Tree {
-      return balancedBst(first, middle - 1);
-    },
-    get right(): Tree {
-      return balancedBst(middle + 1, last);
-    },
-  };
+/** A new BST with `key` added as a leaf. */
+export function bstInsert(root: Tree, key: number): TreeNode {
+  if (!root) return node(key);
+  return key < root.val
+    ? node(root.val, bstInsert(root.left, key), root.right)
+    : node(root.val, root.left, bstInsert(root.right, key));
 }
 
-/** Runs `call` on a passage's recursive function, and lists the key of each node it is given. */
-export function keysEntered(
-  passage: Passage,
-  call: string,
-  scope: Record<string, unknown>,
-): number[] {
-  type Walk = (current: Tree, ...rest: unknown[]) => unknown;
-  const entered: number[] = [];
-  const watch =
-    (walk: Walk): Walk =>
-    (current: Tree, ...rest: unknown[]): unknown => {
-      if (current) entered.push(current.val);
-      return walk(current, ...rest);
-    };
-  // Rebinding the name sends the recursive calls through the watcher too.
-  const [name] = call.split('(');
-  passage.run(`${name} = watch(${name}), ${call}`, { ...scope, watch });
-  return entered;
+export function bstOf(keys: readonly number[]): Tree {
+  return keys.reduce<Tree>(bstInsert, null);
 }
 
-/** The highlighted keys of a passage's first tree, in preorder. */
-export function highlightedKeys(passage: Passage): number[] {
-  return nodesOf(passage.drawn[0])
-    .filter(({ highlighted }) => highlighted)
-    .map(({ keys }) => Number(keys[0]));
+export function isBst(root: Tree): boolean {
+  return keysOf(root).every((key, index, keys) => index === 0 || keys[index - 1] < key);
 }

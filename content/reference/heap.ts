@@ -1,12 +1,21 @@
-import { levels, node, range, type Tree, values } from '@/content/kit';
+import {
+  ascending,
+  isComplete,
+  levelOrder,
+  node,
+  range,
+  same,
+  type Tree,
+  values,
+} from '@/content/kit';
 
 /** Whether `first` belongs strictly above `second`. */
-export type Order<Item> = (first: Item, second: Item) => boolean;
+type Order<Item> = (first: Item, second: Item) => boolean;
 
 export const minFirst: Order<number> = (first, second) => first < second;
 export const maxFirst: Order<number> = (first, second) => first > second;
 
-export function parentOf(index: number): number {
+function parentOf(index: number): number {
   return Math.floor((index - 1) / 2);
 }
 
@@ -73,13 +82,9 @@ export function isMinHeap(keys: readonly number[]): boolean {
   return keys.every((key, index) => index === 0 || keys[parentOf(index)] <= key);
 }
 
-export function ascending(keys: readonly number[]): number[] {
-  return [...keys].sort((first, second) => first - second);
-}
-
 /** Whether `keys` is a min-heap that holds exactly the keys of `expected`. */
 export function isMinHeapOf(keys: readonly number[], expected: readonly number[]): boolean {
-  return isMinHeap(keys) && ascending(keys).join() === ascending(expected).join();
+  return isMinHeap(keys) && same(ascending(keys), ascending(expected));
 }
 
 /** The complete tree that an array stands for. */
@@ -90,8 +95,8 @@ export function heapTree<Item>(items: readonly Item[], index: number = 0): Tree<
 
 /** The array behind a drawn heap. Throws if the drawing is not a complete tree. */
 export function heapArray<Item>(root: Tree<Item>): Item[] {
-  const items = values(levels(root).flat());
-  if (JSON.stringify(heapTree(items)) !== JSON.stringify(root)) {
+  const items = values(levelOrder(root));
+  if (!isComplete(root)) {
     throw new Error(`the tree of ${items} is not complete`);
   }
   return items;

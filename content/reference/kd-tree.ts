@@ -1,4 +1,12 @@
-import { node, numbersIn, preorder, type Tree, type TreeNode, values } from '@/content/kit';
+import {
+  mapValues,
+  node,
+  numbersIn,
+  preorder,
+  type Tree,
+  type TreeNode,
+  values,
+} from '@/content/kit';
 
 /** `[x, y]`, so that an axis is an index. */
 export type Point = number[];
@@ -20,8 +28,8 @@ export function kdTreeOf([first, ...rest]: readonly Point[]): TreeNode<Point> {
 }
 
 /** Turns labels such as `3,5` into points. */
-export function toPoints({ val, left, right }: TreeNode<string>): TreeNode<Point> {
-  return node(numbersIn(val), left && toPoints(left), right && toPoints(right));
+export function toPoints(root: TreeNode<string>): TreeNode<Point> {
+  return mapValues(root, numbersIn);
 }
 
 /** In preorder, so that inserting them again rebuilds a valid tree exactly. */

@@ -1,7 +1,7 @@
 import { preorder, toBinary } from '@/content/kit';
-import { type DiagramNode } from '@/study/diagram/parse';
+import type { DiagramNode } from '@/study/diagram/parse';
 
-export type Colour = 'red' | 'black';
+type Colour = 'red' | 'black';
 export interface ColouredNode {
   val: number;
   colour: Colour;

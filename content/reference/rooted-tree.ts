@@ -31,7 +31,7 @@ export function distancesFrom<Value>(
 
 /** In edges. */
 export function generalHeight<Value>(root: GeneralNode<Value>): number {
-  return Math.max(0, ...root.children.map((child) => 1 + generalHeight(child)));
+  return generalLevels(root).length - 1;
 }
 
 /** The trees stored from `first` on, with `left` as first child and `right` as next sibling. */
@@ -41,4 +41,10 @@ export function fromSiblingLinks<Value>(first: Tree<Value>): GeneralNode<Value>[
     { val: first.val, children: fromSiblingLinks(first.left) },
     ...fromSiblingLinks(first.right),
   ];
+}
+
+export function generalLevels<Value>(root: GeneralNode<Value>): GeneralNode<Value>[][] {
+  const rows: GeneralNode<Value>[][] = [];
+  for (let row = [root]; row.length; row = row.flatMap(({ children }) => children)) rows.push(row);
+  return rows;
 }

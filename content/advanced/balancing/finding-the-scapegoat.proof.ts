@@ -1,23 +1,17 @@
 import assert from 'node:assert/strict';
 
 import {
+  balancedBst,
   height,
-  inorder,
-  node,
+  mapValues,
   numbersAre,
   pathTo,
   type Proof,
   size,
   type Tree,
   type TreeNode,
-  values,
 } from '@/content/kit';
-
-function evenTreeOf(keys: number[]): Tree {
-  if (keys.length === 0) return null;
-  const middle = Math.floor((keys.length - 1) / 2);
-  return node(keys[middle], evenTreeOf(keys.slice(0, middle)), evenTreeOf(keys.slice(middle + 1)));
-}
+import { keysOf } from '@/content/reference/bst';
 
 /** The depth limit that goes with a two-thirds share. */
 function isTooDeep(root: Tree): boolean {
@@ -27,11 +21,15 @@ function isTooDeep(root: Tree): boolean {
 export const proof: Proof = ({ stem, explanation }) => {
   const root = stem.binary();
   assert.ok(isTooDeep(root));
-  const path = pathTo(root, Number(stem.match(/new leaf (\d+)/))).reverse();
+  const path = pathTo(root, stem.number(/new leaf (\d+)/)).reverse();
   const picked = stem.run<TreeNode>('scapegoat(path)', { path, size });
   const pickedKey = picked.val;
 
-  Object.assign(picked, evenTreeOf(values(inorder(picked))));
+  const keys = keysOf(picked);
+  Object.assign(
+    picked,
+    mapValues(balancedBst(0, keys.length - 1)!, (index) => keys[index]),
+  );
   assert.deepEqual(explanation.binary(), root);
   assert.ok(!isTooDeep(root));
   return numbersAre(pickedKey);

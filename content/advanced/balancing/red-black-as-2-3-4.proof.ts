@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { numbersAre, type Proof } from '@/content/kit';
+import { type BTreeNode, toBTree } from '@/content/reference/b-tree';
 import {
   type ColouredNode,
   type ColouredTree,
@@ -8,15 +9,9 @@ import {
   isRedBlack,
   toColoured,
 } from '@/content/reference/red-black';
-import { childrenOf, type DiagramNode } from '@/study/diagram/parse';
 
-interface WideNode {
-  keys: number[];
-  children: WideNode[];
-}
-
-function merged(top: ColouredNode): WideNode {
-  const contribution = (child: ColouredTree): WideNode => {
+function merged(top: ColouredNode): BTreeNode {
+  const contribution = (child: ColouredTree): BTreeNode => {
     if (child && isRed(child)) return merged(child);
     return { keys: [], children: child ? [merged(child)] : [] };
   };
@@ -27,14 +22,10 @@ function merged(top: ColouredNode): WideNode {
   };
 }
 
-function toWide(drawn: DiagramNode): WideNode {
-  return { keys: drawn.keys.map(Number), children: childrenOf(drawn).map(toWide) };
-}
-
 export const proof: Proof = ({ stem, explanation }) => {
   const root = toColoured(stem.drawn[0]);
   assert.ok(isRedBlack(root));
   const wide = merged(root);
-  assert.deepEqual(toWide(explanation.drawn[0]), wide);
+  assert.deepEqual(toBTree(explanation.drawn[0]), wide);
   return numbersAre(...wide.keys, wide.children.length);
 };

@@ -30,7 +30,7 @@ export const proof: Proof = ({ stem, explanation }) => {
     assert.deepEqual(bounds, { smallestSize: 2 ** each - 1, longestPath: 2 * each });
   }
 
-  const blacks = Number(stem.match(/exactly (\d+) black/));
+  const blacks = stem.number(/exactly (\d+) black/);
   const { smallestSize, longestPath } = extremes(blacks, false);
   const [smallest, tallest] = explanation.drawn.map(toColoured);
   for (const drawn of [smallest, tallest]) {

@@ -32,7 +32,7 @@ export const proof: Proof = ({ stem, explanation }) => {
     assert.deepEqual([isAvl(shown), height(shown), size(shown)], [true, index, fewestNodes(index)]);
   });
 
-  const asked = Number(stem.match(/tree of height (\d+)/));
+  const asked = stem.number(/tree of height (\d+)/);
   const drawn = explanation.binary();
   assert.deepEqual([isAvl(drawn), height(drawn), size(drawn)], [true, asked, fewestNodes(asked)]);
   assert.deepEqual(values(preorder(drawn)), preorder(sparsestAvl(asked)).map(size));

@@ -1,14 +1,8 @@
 import assert from 'node:assert/strict';
 
-import { bstOf, node, type Proof, range, sum, type Tree, type TreeNode } from '@/content/kit';
+import { growthsAre, levels, node, type Proof, range, sum, type TreeNode } from '@/content/kit';
 import { rotateLeft, rotateRight } from '@/content/reference/avl';
-
-const GROWTHS: Record<string, (count: number) => number> = {
-  'log n': Math.log2,
-  n: (count) => count,
-  'n log n': (count) => count * Math.log2(count),
-  'n²': (count) => count ** 2,
-};
+import { bstOf } from '@/content/reference/bst';
 
 function childTowards(top: TreeNode, key: number): TreeNode {
   return (key < top.val ? top.left : top.right)!;
@@ -36,15 +30,9 @@ function splay(top: TreeNode, key: number, depth: number): TreeNode {
 }
 
 function deepestIn(root: TreeNode): { key: number; depth: number } {
-  let deepest = { key: root.val, depth: 0 };
-  const visit = (top: Tree, depth: number): void => {
-    if (!top) return;
-    if (depth > deepest.depth) deepest = { key: top.val, depth };
-    visit(top.left, depth + 1);
-    visit(top.right, depth + 1);
-  };
-  visit(root, 0);
-  return deepest;
+  const rows = levels(root);
+  const depth = rows.length - 1;
+  return { key: rows[depth][0].val, depth };
 }
 
 /** The nodes visited by each search, when the rival always asks for the deepest key. */
@@ -61,14 +49,5 @@ export const proof: Proof = ({ stem }) => {
   const { key, depth } = deepestIn(stem.binary(0));
   assert.deepEqual(stem.binary(1), splay(stem.binary(0), key, depth));
 
-  const [small, large] = [16, 256].map(searchCosts);
-  const growthOf = (measure: (costs: number[]) => number): string => {
-    const misfit = (name: string): number => {
-      const predicted = GROWTHS[name](large.length) / GROWTHS[name](small.length);
-      return Math.abs(Math.log(measure(large) / measure(small) / predicted));
-    };
-    return Object.keys(GROWTHS).sort((first, second) => misfit(first) - misfit(second))[0];
-  };
-  const measured = `One: Θ(${growthOf((costs) => Math.max(...costs))}). All: Θ(${growthOf(sum)})`;
-  return (option) => option === measured;
+  return growthsAre([(n) => Math.max(...searchCosts(n)), (n) => sum(searchCosts(n))]);
 };

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import {
   node,
   numbersAre,
-  pathTo,
+  parentIn,
   permutations,
   type Proof,
   type Tree,
@@ -30,6 +30,6 @@ export const proof: Proof = ({ stem, explanation }) => {
   );
   for (const treap of treaps) assert.deepEqual(treap, explanation.binary());
 
-  const asked = Number(stem.match(/parent of key (\d+)/));
-  return numbersAre(...new Set(treaps.map((treap) => pathTo(treap, asked).at(-2)!.val)));
+  const asked = stem.number(/parent of key (\d+)/);
+  return numbersAre(...new Set(treaps.map((treap) => parentIn(treap, asked).val)));
 };

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { type GeneralNode, type Proof, same, values } from '@/content/kit';
+import { type GeneralNode, lettersAre, type Proof, values } from '@/content/kit';
 import { allNodes, distancesFrom, edgesOf } from '@/content/reference/rooted-tree';
 
 function undirectedEdges(root: GeneralNode): string[] {
@@ -16,11 +16,11 @@ export const proof: Proof = ({ stem, explanation }) => {
   const least = Math.min(...heights);
   const centres = names.filter((_, index) => heights[index] === least);
 
-  assert.equal(Number(explanation.match(/either root gives height (\d+)/)), least);
+  assert.equal(explanation.number(/either root gives height (\d+)/), least);
   centres.forEach((centre, index) => {
     const rerooted = explanation.general(index);
     assert.equal(rerooted.val, centre);
     assert.deepEqual(undirectedEdges(rerooted), undirectedEdges(root));
   });
-  return (option) => same(option.match(/\b[A-Z]\b/g), centres);
+  return lettersAre(...centres);
 };

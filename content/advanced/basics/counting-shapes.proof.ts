@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { numbersAre, numbersIn, type Proof, range, shapes } from '@/content/kit';
 
 export const proof: Proof = ({ stem, explanation }) => {
-  const count = Number(stem.match(/shapes have (\d+) nodes/));
+  const count = stem.number(/shapes have (\d+) nodes/);
   const shapeCounts = (first: number, last: number): number[] =>
     range(first, last).map((nodes) => shapes(nodes).length);
 

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 
 import {
   node,
+  notedValues,
   numbersAre,
   numbersIn,
   pathTo,
@@ -10,7 +11,6 @@ import {
   type TreeNode,
   values,
 } from '@/content/kit';
-import { nodesOf } from '@/study/diagram/parse';
 
 function huffman(trees: readonly TreeNode[]): TreeNode {
   if (trees.length === 1) return trees[0];
@@ -23,9 +23,6 @@ export const proof: Proof = ({ stem, explanation }) => {
   const weights = numbersIn(stem.match(/The weights are (.+)\./));
   const root = huffman(weights.map((weight) => node(weight)));
 
-  const drawnWeights = nodesOf(explanation.drawn[0]).map(({ keys, note }) =>
-    Number(note ?? keys[0]),
-  );
-  assert.deepEqual(drawnWeights, values(preorder(root)));
+  assert.deepEqual(notedValues(explanation.drawn[0]), values(preorder(root)));
   return numbersAre(...weights.map((weight) => pathTo(root, weight).length - 1));
 };

@@ -9,7 +9,7 @@ interface Root {
 }
 
 export const proof: Proof = ({ stem, explanation }) => {
-  const count = Number(stem.match(/with (\d+) separate nodes/));
+  const count = stem.number(/with (\d+) separate nodes/);
   const union = stem.run<(a: Root, b: Root) => void>('union');
 
   // Taller parts never make a shorter tree, so only the tallest tree of each size matters.

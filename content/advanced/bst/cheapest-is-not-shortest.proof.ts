@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
-import { bstOf, numbersIn, permutations, type Proof, sum } from '@/content/kit';
-import { searchPath } from '@/content/reference/bst';
+import { numbersIn, permutations, type Proof, sum } from '@/content/kit';
+import { bstOf, searchPath } from '@/content/reference/bst';
 
 export const proof: Proof = ({ stem, explanation }) => {
   const demand = [...stem.text.matchAll(/(\d+) (?:is|are) for key (\d+)/g)].map(

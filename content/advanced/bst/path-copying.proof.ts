@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 
-import { node, numbersAre, preorder, type Proof, type Tree, values } from '@/content/kit';
-import { highlightedKeys } from '@/content/reference/bst';
+import {
+  highlightedKeys,
+  node,
+  numbersAre,
+  preorder,
+  type Proof,
+  type Tree,
+  values,
+} from '@/content/kit';
 
 export const proof: Proof = ({ stem, explanation }) => {
   const root = stem.binary();
@@ -11,6 +18,6 @@ export const proof: Proof = ({ stem, explanation }) => {
 
   const oldNodes = preorder(root);
   const fresh = preorder(newer).filter((candidate) => !oldNodes.includes(candidate));
-  assert.deepEqual(highlightedKeys(explanation), values(fresh));
+  assert.deepEqual(highlightedKeys(explanation.drawn[0]), values(fresh));
   return numbersAre(preorder(newer).length - fresh.length);
 };

@@ -1,15 +1,7 @@
 import assert from 'node:assert/strict';
 
-import {
-  bstOf,
-  levels,
-  permutations,
-  type Proof,
-  range,
-  same,
-  sum,
-  type Tree,
-} from '@/content/kit';
+import { levels, permutations, type Proof, range, same, sum, type Tree } from '@/content/kit';
+import { bstOf } from '@/content/reference/bst';
 
 /** Exact: each key is the root equally often, and every other node lies one edge below it. */
 function expectedDepth(count: number): number {
@@ -41,7 +33,7 @@ export const proof: Proof = ({ stem, explanation }) => {
     everyBuild(3).filter((built) => same(built, explanation.binary(index))).length;
   assert.deepEqual([0, 1].map(ordersBuilding), [2, 1]);
 
-  const count = Number(stem.match(/shuffle ([\d,]+)/).replace(/,/g, ''));
+  const count = stem.number(/shuffle ([\d,]+)/);
   const depth = Math.round(expectedDepth(count));
   return (option) => Number(option.replace(/\D/g, '')) === depth;
 };

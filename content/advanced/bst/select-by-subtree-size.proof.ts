@@ -16,7 +16,7 @@ function holders(drawn: DiagramNode | null): string[] {
 }
 
 export const proof: Proof = ({ stem }) => {
-  const rank = Number(stem.match(/where is the (\d+)/));
+  const rank = stem.number(/where is the (\d+)/);
   const holder = holders(stem.drawn[0])[rank - 1];
   return (option) => option.endsWith(` ${holder}`);
 };

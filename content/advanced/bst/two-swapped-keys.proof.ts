@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
-import { find, isBst, numbersIn, type Proof } from '@/content/kit';
-import { keysOf } from '@/content/reference/bst';
+import { find, numbersIn, type Proof } from '@/content/kit';
+import { isBst, keysOf } from '@/content/reference/bst';
 
 export const proof: Proof = ({ stem, explanation }) => {
   assert.deepEqual(numbersIn(explanation.match(/ascending: ([\d, ]+)/)), keysOf(stem.binary()));

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 
-import { height, levels, numbersAre, type Proof, range, sum } from '@/content/kit';
+import { height, levelOrder, numbersAre, type Proof, range, sum } from '@/content/kit';
 import { heapArray, heapTree, isMinHeap, minFirst, siftDown } from '@/content/reference/heap';
 
 export const proof: Proof = ({ stem, explanation }) => {
-  const a = range(1, Number(stem.match(/array of (\d+) keys/))).reverse();
-  const heights = levels(heapTree(a)).flat().map(height);
+  const a = range(1, stem.number(/array of (\d+) keys/)).reverse();
+  const heights = levelOrder(heapTree(a)).map(height);
   assert.deepEqual(heapArray(explanation.binary()), heights);
 
   let swaps = 0;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { type Proof, same } from '@/content/kit';
+import { lettersAre, type Proof } from '@/content/kit';
 import { heapArray, isMinHeap, siftUp } from '@/content/reference/heap';
 import { nodesOf } from '@/study/diagram/parse';
 
@@ -12,11 +12,11 @@ export const proof: Proof = ({ stem, explanation }) => {
   assert(isMinHeap(before.map((task) => priority[task])));
 
   const lowered = stem.match(/key of (\w) to/);
-  priority[lowered] = Number(stem.match(/key of \w to (\d+)/));
+  priority[lowered] = stem.number(/key of \w to (\d+)/);
   const after = [...before];
   siftUp(after, after.indexOf(lowered), (first, second) => priority[first] < priority[second]);
   assert.deepEqual(heapArray(explanation.binary<string>()), after);
 
   const moved = before.filter((task, index) => after[index] !== task).sort();
-  return (option) => same(option.match(/\b[A-Z]\b/g), moved);
+  return lettersAre(...moved);
 };

@@ -10,6 +10,6 @@ export const proof: Proof = ({ stem, explanation }) => {
 
   assert.deepEqual(heapArray(explanation.binary(0)), low.items);
   assert.deepEqual(heapArray(explanation.binary(1)), high.items);
-  assert.equal(Number(explanation.match(/median is (\d+\.\d+)/)), (low.top() + high.top()) / 2);
+  assert.equal(explanation.number(/median is (\d+\.\d+)/), (low.top() + high.top()) / 2);
   return numbersAre(low.top(), high.top());
 };

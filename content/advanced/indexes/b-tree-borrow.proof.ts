@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 
-import { numbersIn, type Proof, same } from '@/content/kit';
+import { ascending, numbersIn, type Proof, same } from '@/content/kit';
 import { type BTreeNode, childIndexFor, toBTree } from '@/content/reference/b-tree';
 
 /** Each way for a leaf to gain one key from a neighbour that has more than `fewest`. */
 function loansTo(root: BTreeNode, index: number, fewest: number): BTreeNode[] {
   const sizes = root.children.map(({ keys }) => keys.length);
-  const sorted = [root, ...root.children].flatMap(({ keys }) => keys).sort((a, b) => a - b);
+  const sorted = ascending([root, ...root.children].flatMap(({ keys }) => keys));
   const lenders = [index - 1, index + 1].filter((sibling) => sizes[sibling] > fewest);
   // With the leaf sizes settled, search order alone decides where every key must be.
   return lenders.map((lender) => {
@@ -25,8 +25,8 @@ function loansTo(root: BTreeNode, index: number, fewest: number): BTreeNode[] {
 
 export const proof: Proof = ({ stem, explanation }) => {
   const root = toBTree(stem.drawn[0]);
-  const fewest = Number(stem.match(/hold (\d+) to/));
-  const deleted = Number(stem.match(/delete (\d+)/));
+  const fewest = stem.number(/hold (\d+) to/);
+  const deleted = stem.number(/delete (\d+)/);
   const index = childIndexFor(root, deleted);
   const leaf = root.children[index];
   leaf.keys = leaf.keys.filter((key) => key !== deleted);
@@ -37,7 +37,7 @@ export const proof: Proof = ({ stem, explanation }) => {
   const [repaired] = repairs;
   assert.deepEqual(explanation.drawn.map(toBTree), [root, repaired]);
 
-  const asked = Number(stem.match(/that holds (\d+)/));
+  const asked = stem.number(/that holds (\d+)/);
   const holder = repaired.children[childIndexFor(repaired, asked)];
   return (option) => same(option.split(';').map(numbersIn), [repaired.keys, holder.keys]);
 };

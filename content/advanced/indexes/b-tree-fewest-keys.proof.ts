@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { numbersAre, numbersIn, type Proof, range } from '@/content/kit';
-import { nodesOf } from '@/study/diagram/parse';
+import { labelsIn, numbersAre, numbersIn, type Proof, range } from '@/content/kit';
 
 /** Tries every allowed key count for the top node, with the emptiest subtrees under it. */
 function fewestKeys(height: number, topCounts: number[], otherCounts: number[]): number {
@@ -16,12 +15,12 @@ export const proof: Proof = ({ stem, explanation }) => {
       return range(fewest, most);
     },
   );
-  const degree = Number(stem.match(/minimum degree (\d+)/));
+  const degree = stem.number(/minimum degree (\d+)/);
   for (const height of range(0, 6)) {
     assert.equal(fewestKeys(height, rootCounts, otherCounts), 2 * degree ** height - 1);
   }
 
-  const fewest = fewestKeys(Number(stem.match(/height is (\d+)/)), rootCounts, otherCounts);
-  assert.equal(nodesOf(explanation.drawn[0]).flatMap(({ keys }) => keys).length, fewest);
+  const fewest = fewestKeys(stem.number(/height is (\d+)/), rootCounts, otherCounts);
+  assert.equal(labelsIn(explanation.drawn[0]).length, fewest);
   return numbersAre(fewest);
 };

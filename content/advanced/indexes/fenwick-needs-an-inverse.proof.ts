@@ -30,7 +30,9 @@ export const proof: Proof = ({ stem, explanation }) => {
   const prefix = (last: number): number => sum(range(1, last));
   assert.equal(stem.run<Combine>('rangeSum', { prefix })(3, 6), sum(range(3, 6)));
 
-  for (const [, name, example] of explanation.text.matchAll(/^(.+) gives the prefixes (.+)$/gm)) {
+  const examples = [...explanation.text.matchAll(/^(.+) gives the prefixes (.+)$/gm)];
+  assert(examples.length > 0);
+  for (const [, name, example] of examples) {
     const [short, long, ...items] = numbersIn(example);
     for (const [first, second] of [items.slice(0, 2), items.slice(2)]) {
       assert.deepEqual([first, OPERATIONS[name](first, second)], [short, long]);

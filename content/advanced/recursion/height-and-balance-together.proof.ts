@@ -1,15 +1,15 @@
-import { height, preorder, type Proof, same, type Tree, type TreeNode } from '@/content/kit';
-import { assertNotes, completes } from '@/content/reference/recursive-calls';
+import { assertNotes, completes, height, type Proof, same, type Tree } from '@/content/kit';
+import { balance, isAvl } from '@/content/reference/avl';
 
 type Check = (root: Tree) => { h: number; ok: boolean };
 
-function gapAt({ left, right }: TreeNode<unknown>): number {
-  return Math.abs(height(left) - height(right));
-}
-
 export const proof: Proof = ({ stem, explanation }) => {
-  assertNotes(explanation.drawn[0], explanation.binary<string>(), (each) => `gap ${gapAt(each)}`);
+  assertNotes(
+    explanation.drawn[0],
+    explanation.binary<string>(),
+    (each) => `gap ${Math.abs(balance(each))}`,
+  );
   return completes<Check>(stem, 'check', (check, root) =>
-    same(check(root), { h: height(root), ok: preorder(root).every((each) => gapAt(each) <= 1) }),
+    same(check(root), { h: height(root), ok: isAvl(root) }),
   );
 };

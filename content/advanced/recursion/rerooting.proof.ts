@@ -11,10 +11,7 @@ function totalDistance(root: GeneralNode, label: string): number {
 
 export const proof: Proof = ({ stem, explanation }) => {
   const root = stem.general();
-  assert.equal(
-    totalDistance(root, stem.match(/from (\w) to all/)),
-    Number(stem.match(/add up to (\d+)/)),
-  );
+  assert.equal(totalDistance(root, stem.match(/from (\w) to all/)), stem.number(/add up to (\d+)/));
   assert.deepEqual(explanation.general(), root);
   for (const { keys, note } of nodesOf(explanation.drawn[0])) {
     assert.equal(Number(note), totalDistance(root, keys[0]));

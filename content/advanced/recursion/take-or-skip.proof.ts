@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 
 import {
+  assertNotes,
   children,
+  highlightedKeys,
   numbersAre,
   preorder,
   type Proof,
@@ -10,7 +12,6 @@ import {
   type TreeNode,
   values,
 } from '@/content/kit';
-import { assertNotes, highlightedIn } from '@/content/reference/recursive-calls';
 
 /** By trying every set of nodes. */
 function takeAndSkip(root: TreeNode): number[] {
@@ -32,7 +33,7 @@ export const proof: Proof = ({ stem, explanation }) => {
     const [take, skip] = takeAndSkip(each);
     return `take ${take}, skip ${skip}`;
   });
-  const drawnTotals = explanation.drawn.map((drawn) => sum(highlightedIn(drawn).map(Number)));
+  const drawnTotals = explanation.drawn.map((drawn) => sum(highlightedKeys(drawn)));
   assert.deepEqual(drawnTotals, takeAndSkip(root));
   return numbersAre(...takeAndSkip(root));
 };

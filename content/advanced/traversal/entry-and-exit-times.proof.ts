@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 
-import { type GeneralNode, numbersIn, type Proof, same } from '@/content/kit';
+import { type GeneralNode, notesIn, numbersIn, type Proof, same } from '@/content/kit';
 import { allNodes } from '@/content/reference/rooted-tree';
-import { nodesOf } from '@/study/diagram/parse';
 
 type Stamped = GeneralNode & { enter: number; exit: number };
 
@@ -11,7 +10,7 @@ export const proof: Proof = ({ stem, explanation }) => {
   stem.run('stamp(root)', { root });
   const nodes = allNodes(root) as Stamped[];
   assert.deepEqual(
-    nodesOf(explanation.drawn[0]).map(({ note }) => note),
+    notesIn(explanation.drawn[0]),
     nodes.map(({ enter, exit }) => `${enter}-${exit}`),
   );
 

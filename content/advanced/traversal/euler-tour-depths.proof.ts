@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 
-import { children, numbersAre, numbersIn, type Proof, shapesUpTo } from '@/content/kit';
+import {
+  children,
+  edgesBetween,
+  numbersAre,
+  numbersIn,
+  type Proof,
+  shapesUpTo,
+} from '@/content/kit';
 
 /** One stop on a tour, as the path from the root down to it. */
 type Stop<Node> = Node[];
@@ -14,9 +21,7 @@ function eulerTour<Node>(path: Stop<Node>, childrenOf: (at: Node) => Node[]): St
 function distances<Node>(tour: Stop<Node>[], depths: number[]): number[] {
   return tour.flatMap((first, start) => {
     if (!depths.every((depth, step) => tour[start + step]?.length === depth + 1)) return [];
-    const last = tour[start + depths.length - 1];
-    const sharedAncestors = first.filter((ancestor) => last.includes(ancestor)).length;
-    return [first.length + last.length - 2 * sharedAncestors];
+    return [edgesBetween(first, tour[start + depths.length - 1])];
   });
 }
 

@@ -1,7 +1,16 @@
 import assert from 'node:assert/strict';
 
-import { inorder, node, type Proof, shapes, sum, type Tree, type TreeNode } from '@/content/kit';
-import { growthsAre, leftChain } from '@/content/reference/traversal';
+import {
+  growthsAre,
+  inorder,
+  leftChain,
+  node,
+  type Proof,
+  shapes,
+  sum,
+  type Tree,
+  type TreeNode,
+} from '@/content/kit';
 
 interface InorderIterator {
   stack: TreeNode[];
@@ -32,8 +41,5 @@ export const proof: Proof = ({ stem }) => {
   for (const cost of [dearestCall, allCalls]) {
     assert.equal(Math.max(...shapes(smallSize).map(cost)), cost(hook(smallSize)));
   }
-  return growthsAre(
-    (n) => dearestCall(hook(n)),
-    (n) => allCalls(hook(n)),
-  );
+  return growthsAre([(n) => dearestCall(hook(n)), (n) => allCalls(hook(n))]);
 };

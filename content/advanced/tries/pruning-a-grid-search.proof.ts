@@ -31,7 +31,7 @@ export const proof: Proof = ({ stem, explanation }) => {
   const words = wordsIn(toTrie(stem.drawn[0]));
   const entered = pathsIn(grid, (spelled) => words.some((word) => word.startsWith(spelled)));
 
-  assert.equal(Number(explanation.match(/That is (\d+) paths/)), entered.length);
-  assert.equal(Number(explanation.match(/would enter (\d+)/)), pathsIn(grid, () => true).length);
+  assert.equal(explanation.number(/That is (\d+) paths/), entered.length);
+  assert.equal(explanation.number(/would enter (\d+)/), pathsIn(grid, () => true).length);
   return wordsAre(...entered);
 };

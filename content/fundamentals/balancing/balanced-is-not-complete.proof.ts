@@ -1,23 +1,11 @@
 import assert from 'node:assert/strict';
 
-import { claims, height, preorder, type Proof, shapesUpTo, size, type Tree } from '@/content/kit';
+import { assertEveryNote, claims, height, isComplete, type Proof, shapesUpTo } from '@/content/kit';
 import { isAvl } from '@/content/reference/avl';
-import { nodesOf } from '@/study/diagram/parse';
-
-/** Numbered as in a heap, a complete tree uses no slot beyond its size. */
-function isComplete(root: Tree): boolean {
-  const count = size(root);
-  const fits = (top: Tree, slot: number): boolean =>
-    !top || (slot <= count && fits(top.left, 2 * slot) && fits(top.right, 2 * slot + 1));
-  return fits(root, 1);
-}
 
 export const proof: Proof = ({ stem }) => {
   const root = stem.binary();
-  assert.deepEqual(
-    nodesOf(stem.drawn[0]).map(({ note }) => Number(note)),
-    preorder(root).map(height),
-  );
+  assertEveryNote(stem.drawn[0], root, height);
   assert.ok(shapesUpTo(6).filter(isComplete).every(isAvl));
 
   const [balanced, complete] = [isAvl(root), isComplete(root)];

@@ -4,7 +4,7 @@ import {
   claims,
   height,
   inorder,
-  pathTo,
+  parentIn,
   preorder,
   type Proof,
   same,
@@ -22,7 +22,7 @@ export const proof: Proof = ({ stem, explanation }) => {
   return claims({
     inorder: keeps((root) => values(inorder(root))),
     preorder: keeps((root) => values(preorder(root))),
-    'parent of node 5': keeps((root) => pathTo(root, 5).at(-2)?.val),
+    'parent of node 5': keeps((root) => parentIn(root, 5).val),
     height: keeps(height),
   });
 };

@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 
-import { children, find, isLeaf, pathTo, type Proof, values } from '@/content/kit';
-import { nodesOf } from '@/study/diagram/parse';
+import {
+  children,
+  find,
+  highlightedLabels,
+  isLeaf,
+  pathTo,
+  type Proof,
+  values,
+} from '@/content/kit';
 
 export const proof: Proof = ({ stem, explanation }) => {
   const root = stem.binary<string>();
@@ -10,10 +17,6 @@ export const proof: Proof = ({ stem, explanation }) => {
     .slice(1)
     .flatMap((ancestor, above) => children(ancestors[above]).filter((child) => child !== ancestor));
 
-  const highlighted = nodesOf(explanation.drawn[0]).filter((drawn) => drawn.highlighted);
-  assert.deepEqual(
-    highlighted.flatMap(({ keys }) => keys),
-    values(ancestors),
-  );
+  assert.deepEqual(highlightedLabels(explanation.drawn[0]), values(ancestors));
   return (option) => isLeaf(find(root, option)) && values(theirSiblings).includes(option);
 };

@@ -1,17 +1,11 @@
 import assert from 'node:assert/strict';
 
-import { children, levels, preorder, type Proof, same, size, type Tree } from '@/content/kit';
-
-/** Each node's place, when all places are numbered level by level from the left. */
-function places(root: Tree<string>, place: number): number[] {
-  if (!root) return [];
-  return [place, ...places(root.left, 2 * place + 1), ...places(root.right, 2 * place + 2)];
-}
+import { children, isComplete, levels, preorder, type Proof, same, type Tree } from '@/content/kit';
 
 function wordsFor(root: Tree<string>): string[] {
   const fits = {
     full: preorder(root).every((parent) => children(parent).length !== 1),
-    complete: places(root, 0).every((place) => place < size(root)),
+    complete: isComplete(root),
     perfect: levels(root).every((level, depth) => level.length === 2 ** depth),
   };
   return Object.entries(fits).flatMap(([word, holds]) => (holds ? [word] : []));

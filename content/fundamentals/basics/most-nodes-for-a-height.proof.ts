@@ -9,10 +9,10 @@ function filledTo(depth: number): Tree {
 
 export const proof: Proof = ({ stem }) => {
   const example = stem.binary<string>();
-  assert.equal(height(example), Number(stem.match(/has height (\d+)/)));
+  assert.equal(height(example), stem.number(/has height (\d+)/));
   assert.equal(size(example), size(filledTo(height(example))));
 
-  const wanted = Number(stem.match(/of height (\d+)/));
+  const wanted = stem.number(/of height (\d+)/);
   const largest = filledTo(wanted);
   assert.equal(height(largest), wanted);
   return numbersAre(size(largest));

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 
-import { evaluate, type GeneralNode, numbersIn, type Proof, same, shapes } from '@/content/kit';
+import { evaluate, type GeneralNode, outcomesAre, type Proof, shapes } from '@/content/kit';
 import { allNodes, fromSiblingLinks } from '@/content/reference/rooted-tree';
 
 export const proof: Proof = ({ stem, explanation }) => {
-  const count = Number(stem.match(/all (\d+) nodes/));
+  const count = stem.number(/all (\d+) nodes/);
   const totalOf = (root: GeneralNode<number>): number =>
     evaluate(stem.code[0], 'total', { nodes: allNodes(root) });
   // Read as sibling links, the binary shapes give every forest that can hang below a root.
@@ -15,6 +15,5 @@ export const proof: Proof = ({ stem, explanation }) => {
   explanation.drawn.forEach((_, index) => {
     assert.equal(allNodes(explanation.general(index)).length, count);
   });
-  return (option) =>
-    option.includes('depends') ? totals.size > 1 : same(numbersIn(option), [...totals]);
+  return outcomesAre(totals);
 };

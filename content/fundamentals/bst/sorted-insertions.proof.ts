@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 
-import { bstOf, numbersAre, numbersIn, type Proof, range } from '@/content/kit';
-import { searchPath } from '@/content/reference/bst';
+import { numbersAre, numbersIn, type Proof, range } from '@/content/kit';
+import { bstOf, searchPath } from '@/content/reference/bst';
 
 export const proof: Proof = ({ stem, explanation }) => {
   const [first, last] = numbersIn(stem.match(/Orders (\d+ to \d+)/));
   const orders = range(first, last);
   assert.deepEqual(explanation.binary(), bstOf(orders.slice(0, 5)));
-  return numbersAre(searchPath(bstOf(orders), Number(stem.match(/for order (\d+)/))).length);
+  return numbersAre(searchPath(bstOf(orders), stem.number(/for order (\d+)/)).length);
 };

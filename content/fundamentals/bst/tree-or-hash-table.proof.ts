@@ -1,7 +1,17 @@
 import assert from 'node:assert/strict';
 
-import { claims, type Proof, range, size, type Tree } from '@/content/kit';
-import { balancedBst, highlightedKeys, searchPath } from '@/content/reference/bst';
+import {
+  balancedBst,
+  claims,
+  highlightedKeys,
+  mapValues,
+  numbersIn,
+  preorder,
+  type Proof,
+  range,
+  size,
+} from '@/content/kit';
+import { bstRemove, keysOf, searchPath } from '@/content/reference/bst';
 
 type Job = 'check' | 'delete' | 'total' | 'next';
 
@@ -9,26 +19,32 @@ const SIZES = [63, 1023];
 
 /** The keys that each job reads in the tree, and in a chained hash table. */
 function reads(count: number): Record<Job, [tree: number, table: number]> {
-  const root: Tree = balancedBst(1, count);
-  const buckets = range(1, count).map((): number[] => []);
-  const bucketOf = (key: number): number[] => buckets[(key * 7919) % count];
-  for (const key of range(1, count)) bucketOf(key).push(key);
-
-  // The smallest key is a leaf, so deleting it reads just its search path.
-  const x = 1;
-  const lookup: [number, number] = [searchPath(root, x).length, bucketOf(x).indexOf(x) + 1];
-  // Buckets carry no order, so any unread one might hold a closer key.
-  const fullScan = buckets.flat().length;
+  // Wide gaps, as real keys have, which still put one key in each bucket.
+  const spread = (rank: number): number => rank * (count + 1);
+  const root = mapValues(balancedBst(1, count)!, spread);
+  const keys = keysOf(root);
+  /** The table must read each bucket in which a key that bears on the answer could lie. */
+  const tableReads = (candidates: number[]): number => {
+    const buckets = new Set(candidates.map((key) => key % count));
+    return keys.filter((key) => buckets.has(key % count)).length;
+  };
+  const [x, next] = keys;
+  // A deletion copies the nodes that it passes, and also reads the one that it drops.
+  const untouched = new Set(preorder(root));
+  const copied = preorder(bstRemove(root, x)).filter((each) => !untouched.has(each));
+  const pathAboveX = searchPath(root, x + 1);
+  assert.equal(Math.min(...pathAboveX.filter((key) => key > x)), next);
   return {
-    check: lookup,
-    delete: lookup,
-    total: [size(root), fullScan],
-    next: [searchPath(root, x + 0.5).length, fullScan],
+    check: [searchPath(root, x).length, tableReads([x])],
+    delete: [copied.length + 1, tableReads([x])],
+    total: [size(root), tableReads(keys)],
+    next: [pathAboveX.length, tableReads(range(x + 1, next))],
   };
 }
 
 export const proof: Proof = ({ explanation }) => {
-  assert.deepEqual(highlightedKeys(explanation), searchPath(explanation.binary(), 33));
+  const [above] = numbersIn(explanation.captions[0]);
+  assert.deepEqual(highlightedKeys(explanation.drawn[0]), searchPath(explanation.binary(), above));
   const measured = SIZES.map(reads);
   const treePullsAhead = (job: Job): boolean => {
     const [small, large] = measured.map(({ [job]: [tree, table] }) => table / tree);

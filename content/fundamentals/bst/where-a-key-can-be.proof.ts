@@ -1,7 +1,7 @@
-import { inorder, type Proof, same, values } from '@/content/kit';
+import { inorder, lettersAre, type Proof, values } from '@/content/kit';
 
 export const proof: Proof = ({ stem }) => {
-  const target = Number(stem.match(/holding (\d+)/));
+  const target = stem.number(/holding (\d+)/);
   const labels = values(inorder(stem.binary<string | number>()));
   // A node can hold the target if the known keys on both sides of it stay in order.
   const possible = labels.filter(
@@ -11,5 +11,5 @@ export const proof: Proof = ({ stem }) => {
         (key, at) => typeof key === 'string' || (at < place ? key < target : key > target),
       ),
   );
-  return (option) => same(option.match(/\b[A-Z]\b/g), possible);
+  return lettersAre(...possible.map(String));
 };

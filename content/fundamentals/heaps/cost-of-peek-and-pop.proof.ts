@@ -1,4 +1,4 @@
-import { numbersIn, type Proof } from '@/content/kit';
+import { numbersIn, type Proof, range, watchReads, withoutCommas } from '@/content/kit';
 import { Heap, minFirst } from '@/content/reference/heap';
 
 /**
@@ -6,28 +6,18 @@ import { Heap, minFirst } from '@/content/reference/heap';
  * since the largest key sinks down the leftmost path, which is a longest one.
  */
 function readsOf(operation: (heap: Heap<number>) => number, count: number): number {
-  let reads = 0;
-  // Slots never written to hold their own index, which saves filling a million of them.
-  const items = new Proxy(Array<number>(count), {
-    get: (target, property) => {
-      if (typeof property !== 'string' || !/^\d+$/.test(property)) {
-        return Reflect.get(target, property);
-      }
-      reads += 1;
-      return target[Number(property)] ?? Number(property);
-    },
-  });
-  operation(new Heap(minFirst, items));
-  return reads;
+  const { watched, reads } = watchReads(range(0, count - 1));
+  operation(new Heap(minFirst, watched));
+  return reads.length;
 }
 
 function factorIn(phrase: string): number {
   if (phrase.includes('stays the same')) return 1;
-  return phrase.includes('doubles') ? 2 : numbersIn(phrase.replace(/,/g, ''))[0];
+  return phrase.includes('doubles') ? 2 : numbersIn(withoutCommas(phrase))[0];
 }
 
 export const proof: Proof = ({ stem }) => {
-  const [small, large] = numbersIn(stem.match(/grows from (.+?)\./).replace(/,/g, ''));
+  const [small, large] = numbersIn(withoutCommas(stem.match(/grows from (.+?)\./)));
   const growth = [(heap: Heap<number>) => heap.top(), (heap: Heap<number>) => heap.pop()].map(
     (operation) => Math.round(readsOf(operation, large) / readsOf(operation, small)),
   );

@@ -1,7 +1,17 @@
 import assert from 'node:assert/strict';
 
-import { claims, levels, pathTo, preorder, type Proof, range, same, values } from '@/content/kit';
-import { ascending, heapArray, heapTree, isMinHeapOf, minHeaps } from '@/content/reference/heap';
+import {
+  ascending,
+  claims,
+  levels,
+  pathTo,
+  preorder,
+  type Proof,
+  range,
+  same,
+  values,
+} from '@/content/kit';
+import { heapArray, heapTree, isMinHeapOf, minHeaps } from '@/content/reference/heap';
 
 type Rule = (heap: number[]) => boolean;
 

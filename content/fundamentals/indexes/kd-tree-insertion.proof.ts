@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { numbersIn, preorder, type Proof, same } from '@/content/kit';
+import { numbersIn, placeOf, type Proof } from '@/content/kit';
 import { kdInsert, kdTreeOf, pointsOf, toPoints } from '@/content/reference/kd-tree';
 
 export const proof: Proof = ({ stem, explanation }) => {
@@ -11,9 +11,5 @@ export const proof: Proof = ({ stem, explanation }) => {
   const after = kdInsert(before, point);
   assert.deepEqual(toPoints(explanation.binary<string>()), after);
 
-  return (option) => {
-    const parent = preorder(after).find(({ val }) => same(val, numbersIn(option)));
-    assert(parent);
-    return same(parent[option.startsWith('Left') ? 'left' : 'right']?.val, point);
-  };
+  return placeOf(after, point);
 };

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 
-import { numbersAre, numbersIn, type Proof } from '@/content/kit';
+import { highlightedNodes, numbersAre, numbersIn, type Proof } from '@/content/kit';
 import { descend, leavesOf, toBTree } from '@/content/reference/b-tree';
-import { nodesOf } from '@/study/diagram/parse';
 
 export const proof: Proof = ({ stem, explanation }) => {
   const root = toBTree(stem.drawn[0]);
@@ -15,9 +14,8 @@ export const proof: Proof = ({ stem, explanation }) => {
     read.push(leaf);
   }
 
-  const highlighted = nodesOf(explanation.drawn[0]).filter((drawn) => drawn.highlighted);
   assert.deepEqual(
-    highlighted.map(({ keys }) => keys.map(Number)),
+    highlightedNodes(explanation.drawn[0]).map(({ keys }) => keys.map(Number)),
     read.map(({ keys }) => keys),
   );
   return numbersAre(read.length);

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { preorder, type Proof, type Tree, values } from '@/content/kit';
-import { callsOf } from '@/content/reference/recursive-calls';
+import { callsOf, preorder, type Proof, type Tree, values } from '@/content/kit';
 
 type Pair = [Tree, Tree];
 

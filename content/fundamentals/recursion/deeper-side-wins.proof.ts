@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { levels, numbersAre, type Proof, type Tree } from '@/content/kit';
-import { assertNotes } from '@/content/reference/recursive-calls';
+import { assertNotes, levels, numbersAre, type Proof, type Tree } from '@/content/kit';
 
 export const proof: Proof = ({ stem, explanation }) => {
   const measure = stem.run<(root: Tree<string>) => number>('measure');

@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 
-import { evaluate, numbersAre, numbersIn, type Proof, type Tree } from '@/content/kit';
-import { assertNotes, printing } from '@/content/reference/recursive-calls';
+import {
+  assertNotes,
+  edited,
+  evaluate,
+  numbersAre,
+  numbersIn,
+  printing,
+  type Proof,
+  type Tree,
+} from '@/content/kit';
 
 export const proof: Proof = ({ stem, explanation }) => {
   const lastLine = (code: string, root: Tree): number[] => {
@@ -10,7 +18,7 @@ export const proof: Proof = ({ stem, explanation }) => {
     return lines[lines.length - 1];
   };
   const [code] = stem.code;
-  const withSharedVariables = `let a, b;\n${code.replace(/let /g, '')}`;
+  const withSharedVariables = `let a, b;\n${edited(code, /let /g, '')}`;
 
   assert.deepEqual(
     lastLine(withSharedVariables, stem.binary()),

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { preorder, type Proof, type Tree, values } from '@/content/kit';
-import { assertNotes, completes } from '@/content/reference/recursive-calls';
+import { assertNotes, completes, preorder, type Proof, type Tree, values } from '@/content/kit';
 
 type Product = (root: Tree) => number;
 
@@ -10,7 +9,7 @@ function productOf(root: Tree): number {
 }
 
 export const proof: Proof = ({ stem, explanation }) => {
-  assert.equal(productOf(stem.binary()), Number(stem.match(/giving (\d+)/)));
+  assert.equal(productOf(stem.binary()), stem.number(/giving (\d+)/));
   assertNotes(explanation.drawn[0], stem.binary(), productOf);
   return completes<Product>(stem, 'product', (product, root) => product(root) === productOf(root));
 };

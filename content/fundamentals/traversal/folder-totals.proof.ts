@@ -3,24 +3,20 @@ import assert from 'node:assert/strict';
 import {
   claims,
   inorder,
+  levelOrder,
+  notesIn,
   postorder,
   preorder,
   type Proof,
   same,
-  sum,
+  sumOf,
   type TreeNode,
-  values,
 } from '@/content/kit';
-import { levelOrder } from '@/content/reference/traversal';
-import { nodesOf } from '@/study/diagram/parse';
 
 export const proof: Proof = ({ stem, explanation }) => {
   const update = stem.run<(folder: TreeNode) => void>('update');
-  const trueTotals = preorder(stem.binary()).map((folder) => sum(values(preorder(folder))));
-  assert.deepEqual(
-    nodesOf(explanation.drawn[0]).map(({ note }) => Number(note)),
-    trueTotals,
-  );
+  const trueTotals = preorder(stem.binary()).map(sumOf);
+  assert.deepEqual(notesIn(explanation.drawn[0]), trueTotals.map(String));
 
   const getsEveryTotal = (order: (root: TreeNode) => TreeNode[]): boolean => {
     const root = stem.binary();

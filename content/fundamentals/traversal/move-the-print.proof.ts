@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { type Proof, wordsAre } from '@/content/kit';
-import { printedBy, turnsDrawn } from '@/content/reference/traversal';
+import { edited, printedBy, type Proof, turnsDrawn, wordsAre } from '@/content/kit';
 
 export const proof: Proof = ({ stem, explanation }) => {
   const root = stem.binary<string>();
@@ -10,7 +9,7 @@ export const proof: Proof = ({ stem, explanation }) => {
     stem.match(/prints ([A-Z ]+)\./),
   );
 
-  const moved = stem.code[0].replace(/( +console.*\n)(.*\n.*\n)/, '$2$1');
+  const moved = edited(stem.code[0], /( +console.*\n)(.*\n.*\n)/, '$2$1');
   const printed = printedBy(moved, { root }, 'walk(root)');
   assert.deepEqual(turnsDrawn(explanation), printed);
   return wordsAre(...printed);

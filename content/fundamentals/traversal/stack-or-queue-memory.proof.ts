@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 
-import { children, levels, numbersAre, type Proof, type TreeNode } from '@/content/kit';
-import { completeTree } from '@/content/reference/traversal';
+import {
+  children,
+  completeTree,
+  levels,
+  numbersAre,
+  type Proof,
+  type TreeNode,
+  withoutCommas,
+} from '@/content/kit';
 
 function deepestStack(at: TreeNode, held: number = 1): number {
   return Math.max(held, ...children(at).map((child) => deepestStack(child, held + 1)));
@@ -16,13 +23,11 @@ function longestQueue(root: TreeNode): number {
   return longest;
 }
 
-const withoutCommas = (text: string): string => text.replace(/,/g, '');
-
 export const proof: Proof = ({ stem }) => {
-  const root = completeTree(Number(withoutCommas(stem.match(/([\d,]+) nodes/))));
+  const root = completeTree(stem.number(/([\d,]+) nodes/));
   assert.ok(root);
-  assert.equal(levels(root).length, Number(stem.match(/(\d+) levels/)));
-  assert.equal(levels(root).at(-1)?.length, Number(stem.match(/(\d+) are leaves/)));
+  assert.equal(levels(root).length, stem.number(/(\d+) levels/));
+  assert.equal(levels(root).at(-1)?.length, stem.number(/(\d+) are leaves/));
 
   const judge = numbersAre(deepestStack(root), longestQueue(root));
   return (option) => judge(withoutCommas(option));

@@ -1,15 +1,15 @@
-import type { Proof, Tree } from '@/content/kit';
-import { completeTree, growthsAre, leftChain, printedBy } from '@/content/reference/traversal';
+import {
+  callsOf,
+  completeTree,
+  growthsAre,
+  leftChain,
+  printing,
+  type Proof,
+  type Tree,
+} from '@/content/kit';
 
 export const proof: Proof = ({ stem }) => {
-  const counting = stem.code[0].replace('{', '{ countCall();');
-  const callsOn = (root: Tree): number => {
-    let calls = 0;
-    printedBy(counting, { root, countCall: (): number => (calls += 1) }, 'walk(root)');
-    return calls;
-  };
-  return growthsAre(
-    (n) => callsOn(completeTree(n)),
-    (n) => callsOn(leftChain(n)),
-  );
+  const { console } = printing();
+  const callsOn = (root: Tree): number => callsOf(stem, 'walk', [root], { console }).length;
+  return growthsAre([(n) => callsOn(completeTree(n)), (n) => callsOn(leftChain(n))]);
 };

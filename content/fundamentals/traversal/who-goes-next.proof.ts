@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 
-import { claims, type GeneralNode, numbersIn, type Proof, same } from '@/content/kit';
+import { claims, type GeneralNode, numbersIn, printedBy, type Proof, same } from '@/content/kit';
 import { allNodes } from '@/content/reference/rooted-tree';
-import { printedBy } from '@/content/reference/traversal';
 
 type Waiting = GeneralNode<number>[];
 

@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 
-import { numbersAre, type Proof, sum } from '@/content/kit';
+import { notesIn, numbersAre, type Proof, quotedWordsIn, sum } from '@/content/kit';
 import { toTrie, wordsIn } from '@/content/reference/trie';
 import { nodesOf } from '@/study/diagram/parse';
 
 export const proof: Proof = ({ stem, explanation }) => {
-  assert.deepEqual(wordsIn(toTrie(stem.drawn[0])), stem.text.match(/\w+(?=”)/g));
+  assert.deepEqual(wordsIn(toTrie(stem.drawn[0])), quotedWordsIn(stem.text));
 
-  const alphabet = Number(stem.match(/each of (\d+) letters/));
+  const alphabet = stem.number(/each of (\d+) letters/);
   const childCounts = nodesOf(stem.drawn[0]).map(({ children }) => children.length);
   assert.deepEqual(
-    nodesOf(explanation.drawn[0]).map(({ note }) => note),
+    notesIn(explanation.drawn[0]),
     childCounts.map((count) => `${count}/${alphabet}`),
   );
   return numbersAre(childCounts.length * alphabet, sum(childCounts));

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 
-import { numbersAre, numbersIn, type Proof, range } from '@/content/kit';
+import { numbersAre, numbersIn, type Proof, range, withoutCommas } from '@/content/kit';
 import { type TrieNode, trieOf } from '@/content/reference/trie';
 
 export const proof: Proof = ({ stem }) => {
   const has = stem.run<(root: TrieNode, word: string) => boolean>('has');
   const word = stem.match(/contain “(\w+)”/);
-  const sizes = numbersIn(stem.match(/One trie holds (.+?)\./).replace(/,/g, ''));
+  const sizes = numbersIn(withoutCommas(stem.match(/One trie holds (.+?)\./)));
 
   const linksFollowed = (size: number): number => {
     // The other words branch off at every point of the searched path.

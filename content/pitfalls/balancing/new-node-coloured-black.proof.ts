@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
-import { claims, inorder, type Passage, pathTo, type Proof, values } from '@/content/kit';
+import { claims, parentIn, type Passage, type Proof } from '@/content/kit';
+import { keysOf } from '@/content/reference/bst';
 import {
   type ColouredNode,
   isRed,
@@ -24,7 +25,7 @@ export const proof: Proof = ({ stem, explanation }) => {
   );
 
   // A key just either side of each stored one reaches every null link.
-  const newKeys = values(inorder(stem.binary())).flatMap((key) => [key - 1, key + 1]);
+  const newKeys = keysOf(stem.binary()).flatMap((key) => [key - 1, key + 1]);
   for (const key of newKeys) {
     const [subject, leaf] = attachWith(explanation, key);
     assert.ok(keepsBlackRule(subject.root));
@@ -34,8 +35,9 @@ export const proof: Proof = ({ stem, explanation }) => {
 
   const outcomes = newKeys.map((key) => {
     const [{ root }] = attachWith(stem, key);
-    return { underRed: isRed(pathTo(root, key).at(-2) as ColouredNode), breaks: !isRedBlack(root) };
+    return { underRed: isRed(parentIn(root, key) as ColouredNode), breaks: !isRedBlack(root) };
   });
+  assert.ok(outcomes.some(({ breaks }) => breaks));
   return claims({
     'either colour': outcomes.every(({ breaks }) => breaks),
     'a black parent': outcomes.every(({ breaks, underRed }) => breaks === !underRed),

@@ -10,7 +10,7 @@ export const proof: Proof = ({ stem, explanation }) => {
   assert.deepEqual(fixed, explanation.binary());
 
   const root = stem.binary();
-  const asked = find(root, Number(stem.match(/left child of (\d+)/)));
+  const asked = find(root, stem.number(/left child of (\d+)/));
   stem.run(call, { root });
   assert.equal(asked.left, asked);
   return numbersAre(asked.left.val);

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import {
   evaluate,
   height,
+  notesIn,
   numbersAre,
   numbersIn,
   preorder,
@@ -10,15 +11,15 @@ import {
   toBinary,
   type TreeNode,
 } from '@/content/kit';
-import { type DiagramNode, nodesOf } from '@/study/diagram/parse';
+import type { DiagramNode } from '@/study/diagram/parse';
 
 type MeasuredNode = TreeNode & { h?: number };
 
 function withStoredHeights(drawn: DiagramNode): MeasuredNode {
   const root = toBinary(drawn);
-  const notes = nodesOf(drawn).map(({ note }) => note ?? '');
+  const notes = notesIn(drawn);
   preorder(root).forEach((each: MeasuredNode, index) => {
-    [each.h] = numbersIn(notes[index]);
+    [each.h] = numbersIn(notes[index] ?? '');
   });
   return root;
 }

@@ -1,17 +1,11 @@
 import assert from 'node:assert/strict';
 
-import {
-  bstInsert,
-  numbersAre,
-  type Passage,
-  pathTo,
-  type Proof,
-  type TreeNode,
-} from '@/content/kit';
+import { numbersAre, type Passage, pathTo, type Proof, type TreeNode } from '@/content/kit';
 import { isAvl, isUnbalanced, rebalance, unbalancedKeys } from '@/content/reference/avl';
+import { bstInsert } from '@/content/reference/bst';
 
 export const proof: Proof = ({ stem, explanation }) => {
-  const parentKey = Number(stem.match(/left child of (\d+)/));
+  const parentKey = stem.number(/left child of (\d+)/);
   assert.ok(isAvl(bstInsert(stem.binary(), parentKey - 1)), 'AVL before the deletion');
 
   const repairWith = (passage: Passage): TreeNode => {

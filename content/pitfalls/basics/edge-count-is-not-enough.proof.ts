@@ -20,7 +20,7 @@ function everyGraph(count: number): Edge<number>[][] {
 }
 
 export const proof: Proof = ({ stem, explanation }) => {
-  const count = Number(stem.match(/n = (\d+)/));
+  const count = stem.number(/n = (\d+)/);
   const buggy = stem.run<IsTree>('isTree');
   const fixed = explanation.run<IsTree>('isTree');
   for (const edges of everyGraph(count)) {

@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 
-import { isLeaf, numbersAre, preorder, type Proof, shapesUpTo, type Tree } from '@/content/kit';
-import { nodesOf } from '@/study/diagram/parse';
+import {
+  highlightedNodes,
+  isLeaf,
+  numbersAre,
+  preorder,
+  type Proof,
+  shapesUpTo,
+  type Tree,
+} from '@/content/kit';
 
 type CountLeaves = (root: Tree<unknown>) => number;
 
@@ -11,7 +18,7 @@ export const proof: Proof = ({ stem, explanation }) => {
   const root = stem.binary<string>();
   const counted = stem.run<CountLeaves>('leaves')(root);
   assert.notEqual(counted, realLeaves(root));
-  assert.equal(nodesOf(explanation.drawn[0]).filter((drawn) => drawn.highlighted).length, counted);
+  assert.equal(highlightedNodes(explanation.drawn[0]).length, counted);
 
   const fixed = explanation.run<CountLeaves>('leaves');
   for (const shape of [root, ...shapesUpTo(6)]) assert.equal(fixed(shape), realLeaves(shape));

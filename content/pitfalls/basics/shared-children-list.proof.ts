@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 
-import { evaluate, type GeneralNode, numbersAre, type Proof } from '@/content/kit';
+import {
+  evaluate,
+  type GeneralNode,
+  lettersIn,
+  numbersAre,
+  type Proof,
+  values,
+} from '@/content/kit';
 
 function childCounts(nodes: readonly GeneralNode[]): number[] {
   return nodes.map(({ children }) => children.length);
@@ -12,6 +19,10 @@ export const proof: Proof = ({ stem, explanation }) => {
 
   const building = stem.code[0].slice(stem.code[0].indexOf('const a ='));
   const fixed = evaluate<GeneralNode[]>(`${explanation.code[0]}\n${building}`, '[a, b, c]');
-  assert.deepEqual(childCounts(fixed), [1, 1, 0]);
+  const chain = lettersIn(stem.match(/the chain (.+?)\./));
+  assert.deepEqual(
+    fixed.map(({ children }) => values(children)),
+    chain.map((_, index) => chain.slice(index + 1, index + 2)),
+  );
   return numbersAre(...childCounts([a, b, c]));
 };

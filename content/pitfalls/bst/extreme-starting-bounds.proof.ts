@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
-import { evaluate, isBst, node, numbersIn, type Proof, type Tree } from '@/content/kit';
+import { evaluate, node, numbersIn, type Proof, type Tree } from '@/content/kit';
+import { isBst } from '@/content/reference/bst';
 
 type Validator = (root: Tree) => boolean;
 

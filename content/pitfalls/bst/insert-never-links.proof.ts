@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
-import { bstInsert, claims, errorOf, node, numbersIn, type Proof, same } from '@/content/kit';
-import { keysOf } from '@/content/reference/bst';
+import { claims, errorOf, node, numbersIn, type Proof, same } from '@/content/kit';
+import { bstInsert, keysOf } from '@/content/reference/bst';
 
 export const proof: Proof = ({ stem, explanation }) => {
   const call = stem.match(/when (insert\(.+\)) runs/);
@@ -11,6 +11,7 @@ export const proof: Proof = ({ stem, explanation }) => {
 
   const root = stem.binary();
   const error = errorOf(() => stem.run(call, { root, leaf: node }));
+  assert.notDeepEqual(root, intended);
   return claims({
     'left child of 32': same(root, intended),
     'stays as it was': error === null && same(root, stem.binary()),

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 
 import {
   children,
+  edited,
   evaluate,
   find,
   inorder,
@@ -24,7 +25,7 @@ function isRightAt(next: Next, root: TreeNode, from: TreeNode): boolean {
 }
 
 export const proof: Proof = ({ stem, explanation }) => {
-  const patched = stem.code[0].replace(/if \(node.right === null\) \{[^}]*\}/, explanation.code[0]);
+  const patched = edited(stem.code[0], /if \(node.right === null\) \{[^}]*\}/, explanation.code[0]);
   const fixed = evaluate<Next>(patched, 'next');
   const root = withParents(stem.binary());
   for (const sample of [root, ...shapesUpTo(5).map((shape) => withParents(shape))]) {

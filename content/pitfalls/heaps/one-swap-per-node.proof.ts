@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { claims, evaluate, permutations, type Proof, range } from '@/content/kit';
+import { arrayAfter, claims, edited, permutations, type Proof, range } from '@/content/kit';
 import { heapArray, isMinHeap, isMinHeapOf, swap } from '@/content/reference/heap';
 
 type Builder = (keys: readonly number[]) => number[];
@@ -12,19 +12,14 @@ function minChild(a: readonly number[], index: number): number {
 }
 
 function builder(code: string): Builder {
-  const build = evaluate<(a: number[]) => void>(code, 'build', { minChild, swap });
-  return (keys) => {
-    const a = [...keys];
-    build(a);
-    return a;
-  };
+  return (keys) => arrayAfter(code, 'build(a)', keys, { minChild, swap });
 }
 
 export const proof: Proof = ({ stem, explanation }) => {
   const [code] = stem.code;
   const start = heapArray(stem.binary());
   const buggy = builder(code);
-  const fixed = builder(code.replace(/function fix[\s\S]+?\n\}/, explanation.code[0]));
+  const fixed = builder(edited(code, /function fix[\s\S]+?\n\}/, explanation.code[0]));
   const twice: Builder = (keys) => buggy(buggy(keys));
 
   // Descending arrays make every key sink as far as it can.
@@ -36,9 +31,9 @@ export const proof: Proof = ({ stem, explanation }) => {
   assert.deepEqual(heapArray(explanation.binary(0)), buggy(start));
   assert.deepEqual(heapArray(explanation.binary(1)), fixed(start));
   return claims({
-    'fix(a, c)': works(builder(code.replace('swap(a, i, c);', '$& fix(a, c);'))),
-    forwards: works(builder(code.replace('mid - 1; i >= 0; i--', '0; i < mid; i++'))),
-    'last index': works(builder(code.replace('mid - 1', 'a.length - 1'))),
+    'fix(a, c)': works(builder(edited(code, 'swap(a, i, c);', '$& fix(a, c);'))),
+    forwards: works(builder(edited(code, 'mid - 1; i >= 0; i--', '0; i < mid; i++'))),
+    'last index': works(builder(edited(code, 'mid - 1', 'a.length - 1'))),
     twice: works(twice),
   });
 };

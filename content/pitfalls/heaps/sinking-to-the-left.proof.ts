@@ -1,12 +1,10 @@
 import assert from 'node:assert/strict';
 
-import { evaluate, numbersAre, numbersIn, type Proof } from '@/content/kit';
+import { arrayAfter, edited, numbersAre, numbersIn, type Proof } from '@/content/kit';
 import { heapArray, isMinHeap, isMinHeapOf, minHeaps, swap } from '@/content/reference/heap';
 
 function sunk(code: string, start: readonly number[]): number[] {
-  const a = [...start];
-  evaluate(code, 'sink(a, 0)', { a, swap });
-  return a;
+  return arrayAfter(code, 'sink(a, 0)', start, { swap });
 }
 
 export const proof: Proof = ({ stem, explanation }) => {
@@ -16,7 +14,7 @@ export const proof: Proof = ({ stem, explanation }) => {
   assert(!isMinHeap(result));
   assert.deepEqual(heapArray(explanation.binary()), result);
 
-  const fixed = buggy.replace(/if \(l <[\s\S]+c = r;/, explanation.code[0]);
+  const fixed = edited(buggy, /if \(l <[\s\S]+c = r;/, explanation.code[0]);
   const quoted = numbersIn(explanation.match(/(\[.+\]) is what the corrected/));
   assert.deepEqual(sunk(fixed, start), quoted);
   for (const [, ...rest] of minHeaps(7)) {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { evaluate, numbersAre, numbersIn, type Proof, range, sum } from '@/content/kit';
+import { edited, evaluate, numbersAre, numbersIn, type Proof, range, sum } from '@/content/kit';
 import { buildSegments, endsOf, toSegments } from '@/content/reference/segment-tree';
 import { nodesOf } from '@/study/diagram/parse';
 
@@ -15,11 +15,11 @@ function slotsFor(code: string, count: number): Int32Array {
 }
 
 export const proof: Proof = ({ stem, explanation }) => {
-  const count = Number(stem.match(/of (\d+) items/));
+  const count = stem.number(/of (\d+) items/);
   assert.deepEqual(toSegments(stem.drawn[0]), buildSegments(new Array<number>(count).fill(0)));
 
   const [buggy] = stem.code;
-  const fixed = buggy.replace(/^.*/, explanation.code[0]);
+  const fixed = edited(buggy, /^.*/, explanation.code[0]);
   const works = (code: string, size: number): boolean =>
     slotsFor(code, size)[1] === sum(range(1, size));
   assert(!works(buggy, count));

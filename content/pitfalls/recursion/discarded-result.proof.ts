@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 
-import { numbersAre, type Passage, preorder, type Proof, type Tree, values } from '@/content/kit';
-import { highlightedIn } from '@/content/reference/recursive-calls';
+import {
+  highlightedKeys,
+  numbersAre,
+  type Passage,
+  preorder,
+  type Proof,
+  type Tree,
+  values,
+} from '@/content/kit';
 
 type Has = (root: Tree, x: number) => boolean;
 
@@ -13,6 +20,6 @@ export const proof: Proof = ({ stem, explanation }) => {
 
   assert.deepEqual(foundBy(explanation), stored);
   assert.notDeepEqual(foundBy(stem), stored);
-  assert.deepEqual(highlightedIn(explanation.drawn[0]).map(Number), foundBy(stem));
+  assert.deepEqual(highlightedKeys(explanation.drawn[0]), foundBy(stem));
   return numbersAre(...foundBy(stem));
 };

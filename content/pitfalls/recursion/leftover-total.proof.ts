@@ -1,15 +1,13 @@
 import assert from 'node:assert/strict';
 
-import { numbersAre, preorder, type Proof, sum, values } from '@/content/kit';
-import { printing } from '@/content/reference/recursive-calls';
+import { numbersAre, printedBy, type Proof, sumOf } from '@/content/kit';
 
 export const proof: Proof = ({ stem, explanation }) => {
   const [first, second] = [stem.binary(0), stem.binary(1)];
-  const trueSums = [first, second].map((root) => sum(values(preorder(root))));
-  const { lines, console } = printing<number>();
-  stem.run('null', { first, second, console });
+  const trueSums = [first, second].map(sumOf);
+  const printed = printedBy<number>(stem.code[0], { first, second });
 
-  assert.notDeepEqual(lines.flat(), trueSums);
+  assert.notDeepEqual(printed, trueSums);
   assert.deepEqual(explanation.run('[sum(first), sum(second)]', { first, second }), trueSums);
-  return numbersAre(...lines.flat());
+  return numbersAre(...printed);
 };

@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 
-import { isLeaf, levels, numbersAre, type Proof, shapesUpTo, type Tree } from '@/content/kit';
-import { assertNotes } from '@/content/reference/recursive-calls';
+import {
+  assertNotes,
+  isLeaf,
+  levels,
+  numbersAre,
+  type Proof,
+  shapesUpTo,
+  type Tree,
+} from '@/content/kit';
 
 type Shortest = (root: Tree<unknown>) => number;
 
@@ -15,6 +22,7 @@ export const proof: Proof = ({ stem, explanation }) => {
   for (const each of [root, null, ...shapesUpTo(6)]) {
     assert.equal(fixed(each), nodesToNearestLeaf(each));
   }
+  assert.notEqual(buggy(root), nodesToNearestLeaf(root));
   assertNotes(explanation.drawn[0], root, buggy);
   return numbersAre(buggy(root), nodesToNearestLeaf(root));
 };

@@ -1,23 +1,13 @@
 import assert from 'node:assert/strict';
 
-import {
-  claims,
-  errorOf,
-  preorder,
-  type Proof,
-  shapesUpTo,
-  sum,
-  tree,
-  type Tree,
-  values,
-} from '@/content/kit';
+import { claims, errorOf, type Proof, shapesUpTo, sumOf, tree, type Tree } from '@/content/kit';
 
 type Total = (root: Tree) => number;
 
 export const proof: Proof = ({ stem, explanation }) => {
   const [buggy, fixed] = [stem, explanation].map((passage) => passage.run<Total>('total'));
   for (const root of [null, ...shapesUpTo(5)]) {
-    assert.equal(fixed(root), sum(values(preorder(root))));
+    assert.equal(fixed(root), sumOf(root));
   }
   const crashes = (root: Tree): boolean => errorOf(() => buggy(root)) !== null;
   return claims({

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
-import { type Proof, values } from '@/content/kit';
-import { generalLevels, printedBy } from '@/content/reference/traversal';
+import { printedBy, type Proof, values } from '@/content/kit';
+import { generalLevels } from '@/content/reference/rooted-tree';
 
 export const proof: Proof = ({ stem, explanation }) => {
   const root = stem.general();

@@ -1,30 +1,39 @@
 import assert from 'node:assert/strict';
 
-import { children, type Passage, type Proof, type Tree, type TreeNode } from '@/content/kit';
-import { completeTree, growthsAre, leftChain, levelOrder } from '@/content/reference/traversal';
+import {
+  children,
+  completeTree,
+  copy,
+  growthsAre,
+  leftChain,
+  levelOrder,
+  type Passage,
+  type Proof,
+  type Tree,
+  type TreeNode,
+  watchReads,
+} from '@/content/kit';
 
 /** How many array slots the passage's `dequeue` reads over a whole level-order traversal. */
-function slotsRead(passage: Passage, root: Tree): number {
+function slotsRead(passage: Passage, shape: Tree): number {
   const dequeue = passage.run<(queue: TreeNode[]) => TreeNode>('dequeue');
-  const queue = root ? [root] : [];
-  let reads = 0;
-  const watched = new Proxy(queue, {
-    get: (target: TreeNode[], key: string): unknown => {
-      if (/^\d/.test(key)) reads += 1;
-      return Reflect.get(target, key);
-    },
-  });
+  // Nodes are compared by identity, which a lazy tree does not keep.
+  const root = copy(shape!);
+  const queue = [root];
+  const { watched, reads } = watchReads(queue);
   for (const expected of levelOrder(root)) {
     assert.equal(dequeue(watched), expected);
     queue.push(...children(expected));
   }
-  return reads;
+  return reads.length;
 }
 
 export const proof: Proof = ({ stem, explanation }) => {
-  assert.ok(growthsAre((n) => slotsRead(explanation, completeTree(n)))('Θ(n)'));
-  return growthsAre(
+  const isLinear = (passage: Passage): boolean =>
+    growthsAre([(n) => slotsRead(passage, completeTree(n))])('Θ(n)');
+  assert.ok(!isLinear(stem) && isLinear(explanation));
+  return growthsAre([
     (n) => slotsRead(stem, completeTree(n)),
     (n) => slotsRead(stem, leftChain(n)),
-  );
+  ]);
 };

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { inorder, numbersAre, type Proof, shapesUpTo, values } from '@/content/kit';
-import { printedBy } from '@/content/reference/traversal';
+import { inorder, numbersAre, printedBy, type Proof, shapesUpTo, values } from '@/content/kit';
 
 export const proof: Proof = ({ stem, explanation }) => {
   for (const root of [null, ...shapesUpTo(5)]) {
@@ -9,6 +8,7 @@ export const proof: Proof = ({ stem, explanation }) => {
   }
   const root = stem.binary();
   const printed = printedBy<number>(stem.code[0], { root });
+  assert.notDeepEqual(printed, values(inorder(root)));
   assert.deepEqual(printed, [...values(inorder(root.left)), root.val]);
   return numbersAre(...printed);
 };

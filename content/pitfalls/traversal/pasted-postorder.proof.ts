@@ -4,6 +4,7 @@ import {
   inorder,
   postorder,
   preorder,
+  printedBy,
   type Proof,
   same,
   shapesUpTo,
@@ -11,10 +12,6 @@ import {
   type TreeNode,
   values,
 } from '@/content/kit';
-import { printedBy } from '@/content/reference/traversal';
-
-/** The captions of the stem's trees, in the order they are drawn. */
-const TREE_NAMES = ['Tree W', 'Tree X', 'Tree Y', 'Tree Z'];
 
 export const proof: Proof = ({ stem, explanation }) => {
   const exposesBug = (root: TreeNode): boolean => {
@@ -37,5 +34,5 @@ export const proof: Proof = ({ stem, explanation }) => {
       values(postorder(root)),
     );
   }
-  return (option) => exposesBug(stem.binary(TREE_NAMES.indexOf(option)));
+  return (option) => exposesBug(stem.binary(stem.captions.indexOf(option)));
 };

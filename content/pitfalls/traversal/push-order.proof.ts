@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { preorder, type Proof, shapesUpTo, values, wordsAre } from '@/content/kit';
-import { printedBy } from '@/content/reference/traversal';
+import { preorder, printedBy, type Proof, shapesUpTo, values, wordsAre } from '@/content/kit';
 
 export const proof: Proof = ({ stem, explanation }) => {
   for (const root of shapesUpTo(5)) {

@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
 
-import { errorOf, type Proof, same, values } from '@/content/kit';
-import { printing } from '@/content/reference/recursive-calls';
+import { errorOf, lettersIn, printedBy, printing, type Proof, same, values } from '@/content/kit';
 import { allNodes } from '@/content/reference/rooted-tree';
-import { printedBy } from '@/content/reference/traversal';
 
 export const proof: Proof = ({ stem, explanation }) => {
   assert.deepEqual(
@@ -14,8 +12,9 @@ export const proof: Proof = ({ stem, explanation }) => {
   const { lines, console } = printing<string>();
   const overflows = errorOf(() => stem.run(stem.inline[0], { console })) === 'RangeError';
   const printed = lines.flat();
+  assert.notDeepEqual(printed, values(allNodes(stem.general())));
   return (option) => {
-    const listed = option.match(/\b[A-Z]\b/g) ?? [];
+    const listed = lettersIn(option);
     return option.includes('crashes')
       ? overflows && same(printed.slice(0, listed.length), listed)
       : !overflows && same(printed, listed);

@@ -1,17 +1,17 @@
 import assert from 'node:assert/strict';
 
-import { evaluate, type Proof, wordsAre } from '@/content/kit';
+import { edited, evaluate, type Proof, quotedWordsIn, wordsAre } from '@/content/kit';
 import { newNode, toTrie, type TrieNode, trieOf, wordsIn } from '@/content/reference/trie';
 
 export const proof: Proof = ({ stem, explanation }) => {
-  const words = stem.text.match(/\w+(?=”)/g) ?? [];
+  const words = quotedWordsIn(stem.text);
   const builtBy = (code: string): TrieNode => {
     const root = newNode();
     for (const word of words) evaluate(code, 'insert(root, word)', { root, word, newNode });
     return root;
   };
   const buggy = builtBy(stem.code[0]);
-  const fixed = builtBy(stem.code[0].replace(/node.+newNode\(\);/, explanation.code[0]));
+  const fixed = builtBy(edited(stem.code[0], /node.+newNode\(\);/, explanation.code[0]));
 
   assert(wordsIn(buggy).length < words.length);
   assert.deepEqual(fixed, trieOf(words));

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 
-import { evaluate, type Proof } from '@/content/kit';
+import { edited, evaluate, type Proof } from '@/content/kit';
 import { toTrie, wordsIn } from '@/content/reference/trie';
 
 export const proof: Proof = ({ stem, explanation }) => {
   const root = toTrie(stem.drawn[0]);
   const [buggy] = stem.code;
-  const fixed = buggy.replace('return true;', explanation.code[0]);
+  const fixed = edited(buggy, 'return true;', explanation.code[0]);
   return (option) => {
     const word = JSON.parse(option) as string;
     const isStored = wordsIn(root).includes(word);

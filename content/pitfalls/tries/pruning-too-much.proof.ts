@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { evaluate, type Proof, subsets, wordsAre } from '@/content/kit';
+import { edited, evaluate, type Proof, subsets, wordsAre } from '@/content/kit';
 import { toTrie, type TrieNode, trieOf, wordsIn } from '@/content/reference/trie';
 
 function isLeaf({ children }: TrieNode): boolean {
@@ -17,7 +17,7 @@ export const proof: Proof = ({ stem, explanation }) => {
   const words = wordsIn(toTrie(stem.drawn[0]));
   const removed = stem.match(/remove\(root, "(\w+)"/);
   const [buggy] = stem.code;
-  const fixed = buggy.replace(/if \(isLeaf[^}]+\}/, explanation.code[0]);
+  const fixed = edited(buggy, /if \(isLeaf[^}]+\}/, explanation.code[0]);
 
   for (const stored of subsets(words)) {
     for (const word of stored) {

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 
 import {
-  bstInsert,
   find,
   height,
   numbersAre,
@@ -12,11 +11,12 @@ import {
   values,
 } from '@/content/kit';
 import { balance, isAvl } from '@/content/reference/avl';
+import { bstInsert } from '@/content/reference/bst';
 import { nodesOf } from '@/study/diagram/parse';
 
 export const proof: Proof = ({ stem, explanation }) => {
   assert.ok(isAvl(stem.binary()));
-  const key = Number(stem.match(/You add (\d+)/));
+  const key = stem.number(/You add (\d+)/);
   const grown = bstInsert(stem.binary(), key);
   assert.deepEqual(explanation.binary(), grown);
   for (const { keys, note } of nodesOf(explanation.drawn[0])) {

@@ -1,12 +1,26 @@
 import assert from 'node:assert/strict';
 
 import { numbersIn, type Proof } from '@/content/kit';
-import { colouredNodes, isRedBlack, RedBlackTree, toColoured } from '@/content/reference/red-black';
+import {
+  type ColouredNode,
+  colouredNodes,
+  isRedBlack,
+  RedBlackTree,
+  toColoured,
+} from '@/content/reference/red-black';
 
 export const proof: Proof = ({ stem, explanation }) => {
   const subject = new RedBlackTree(toColoured(stem.drawn[0]));
   assert.ok(isRedBlack(subject.root));
-  subject.insert(Number(stem.match(/You insert (\d+)/)));
+  const leaf: ColouredNode = {
+    val: stem.number(/You insert (\d+)/),
+    colour: 'red',
+    left: null,
+    right: null,
+  };
+  subject.attach(leaf);
+  assert.deepEqual(toColoured(explanation.drawn[0]), subject.root);
+  subject.repairRed(leaf);
   assert.equal(subject.rotations, 0);
   assert.deepEqual(toColoured(explanation.drawn[1]), subject.root);
 

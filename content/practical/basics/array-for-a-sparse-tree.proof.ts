@@ -8,7 +8,7 @@ export const proof: Proof = ({ stem, explanation }) => {
   const slots: string[] = [];
   stem.run(stem.inline[0], { root, slots });
 
-  assert.equal(Number(stem.match(/takes (\d+) slots/)), 3 * size(root));
+  assert.equal(stem.number(/takes (\d+) slots/), 3 * size(root));
   assert.deepEqual(explanation.binary(), root);
   for (const { keys, note } of nodesOf(explanation.drawn[0])) {
     assert.equal(slots[Number(note)], keys[0]);

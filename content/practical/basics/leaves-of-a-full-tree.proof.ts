@@ -1,11 +1,10 @@
 import {
   isLeaf,
   node,
-  numbersIn,
+  outcomesAre,
   preorder,
   type Proof,
   range,
-  same,
   type TreeNode,
 } from '@/content/kit';
 
@@ -20,8 +19,7 @@ function fullShapes(count: number): TreeNode[] {
 }
 
 export const proof: Proof = ({ stem }) => {
-  const trees = fullShapes(Number(stem.match(/has (\d+) nodes/)));
+  const trees = fullShapes(stem.number(/has (\d+) nodes/));
   const leafCounts = new Set(trees.map((root) => preorder(root).filter(isLeaf).length));
-  return (option) =>
-    option.includes('depends') ? leafCounts.size > 1 : same(numbersIn(option), [...leafCounts]);
+  return outcomesAre(leafCounts);
 };

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { node, pathTo, type Proof, type TreeNode, wordsAre } from '@/content/kit';
+import { node, parentIn, type Proof, type TreeNode, wordsAre } from '@/content/kit';
 
 function decode(list: readonly (string | null)[]): TreeNode<string> {
   const entries = list.map((val) => (val === null ? null : node(val)));
@@ -15,6 +15,5 @@ function decode(list: readonly (string | null)[]): TreeNode<string> {
 export const proof: Proof = ({ stem, explanation }) => {
   const root = decode(stem.run('list'));
   assert.deepEqual(explanation.binary(), root);
-  const [parent] = pathTo(root, stem.match(/parent of (\w)\?/)).slice(-2);
-  return wordsAre(parent.val);
+  return wordsAre(parentIn(root, stem.match(/parent of (\w)\?/)).val);
 };

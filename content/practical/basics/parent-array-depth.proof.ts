@@ -11,5 +11,5 @@ export const proof: Proof = ({ stem, explanation }) => {
   const drawnEdges = edgesOf(explanation.general<number>());
   assert.equal(drawnEdges.length, parent.length - 1);
   for (const [above, below] of drawnEdges) assert.equal(parent[below], above);
-  return numbersAre(depthOf(Number(stem.match(/depth of node (\d)/))));
+  return numbersAre(depthOf(stem.number(/depth of node (\d)/)));
 };

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
-import { numbersAre, numbersIn, type Proof } from '@/content/kit';
-import { highlightedKeys, keysEntered, keysOf } from '@/content/reference/bst';
+import { highlightedKeys, keysEntered, numbersAre, numbersIn, type Proof } from '@/content/kit';
+import { keysOf } from '@/content/reference/bst';
 
 export const proof: Proof = ({ stem, explanation }) => {
   const root = stem.binary();
@@ -10,6 +10,6 @@ export const proof: Proof = ({ stem, explanation }) => {
   assert.equal(stem.run(call, { root }), keysOf(root)[k - 1]);
 
   const entered = keysEntered(stem, call, { root });
-  assert.deepEqual(highlightedKeys(explanation), entered);
+  assert.deepEqual(highlightedKeys(explanation.drawn[0]), entered);
   return numbersAre(entered.length);
 };

@@ -1,13 +1,11 @@
 import assert from 'node:assert/strict';
 
-import { bstOf, find, numbersIn, type Proof } from '@/content/kit';
+import { numbersIn, placeOf, type Proof } from '@/content/kit';
+import { bstOf } from '@/content/reference/bst';
 
 export const proof: Proof = ({ stem, explanation }) => {
   const root = bstOf(numbersIn(stem.match(/The keys (.+) are inserted/)));
-  const key = Number(stem.match(/Where does (\d+)/));
+  const key = stem.number(/Where does (\d+)/);
   assert.deepEqual(explanation.binary(), root);
-  return (option) => {
-    const parent = find(root, numbersIn(option)[0]);
-    return parent[option.startsWith('Left') ? 'left' : 'right']?.val === key;
-  };
+  return placeOf(root, key);
 };

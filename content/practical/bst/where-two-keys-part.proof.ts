@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { numbersAre, numbersIn, pathTo, type Proof, values } from '@/content/kit';
-import { highlightedKeys } from '@/content/reference/bst';
+import { highlightedKeys, numbersAre, numbersIn, pathTo, type Proof, values } from '@/content/kit';
 
 export const proof: Proof = ({ stem, explanation }) => {
   const root = stem.binary();
@@ -11,6 +10,6 @@ export const proof: Proof = ({ stem, explanation }) => {
   const [toFirst, toSecond] = numbersIn(call).map((key) => values(pathTo(root, key)));
   const shared = toFirst.filter((key) => toSecond.includes(key));
   assert.equal(returned, shared.at(-1));
-  assert.deepEqual(highlightedKeys(explanation), shared);
+  assert.deepEqual(highlightedKeys(explanation.drawn[0]), shared);
   return numbersAre(returned);
 };

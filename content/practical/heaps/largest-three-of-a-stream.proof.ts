@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
-import { numbersIn, permutations, type Proof, range, same } from '@/content/kit';
-import { ascending, Heap, heapArray, maxFirst, minFirst } from '@/content/reference/heap';
+import { ascending, numbersIn, permutations, type Proof, range, same } from '@/content/kit';
+import { Heap, heapArray, isMinHeapOf, maxFirst, minFirst } from '@/content/reference/heap';
 
 function keptBy(plan: string, stream: readonly number[], count: number): number[] {
   const heap = new Heap(plan.startsWith('Min') ? minFirst : maxFirst);
@@ -14,9 +14,10 @@ function keptBy(plan: string, stream: readonly number[], count: number): number[
 }
 
 export const proof: Proof = ({ stem, explanation }) => {
-  const count = Number(stem.match(/keep the (\d+) largest/));
+  const count = stem.number(/keep the (\d+) largest/);
 
   const example = numbersIn(explanation.match(/the stream ([\d, ]+)/));
+  assert(isMinHeapOf(heapArray(explanation.binary(0)), example.slice(0, count)));
   const drawn = ascending(heapArray(explanation.binary(1)));
   assert.deepEqual(drawn, keptBy('Min-heap, larger', example, count));
   for (const plan of ['Max-heap, larger', 'Max-heap, smaller', 'Min-heap, smaller']) {

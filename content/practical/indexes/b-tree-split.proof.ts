@@ -3,8 +3,6 @@ import assert from 'node:assert/strict';
 import { numbersAre, type Proof } from '@/content/kit';
 import { type BTreeNode, childIndexFor, descend, toBTree } from '@/content/reference/b-tree';
 
-const MOST_KEYS = 2;
-
 function splitChild(parent: BTreeNode, index: number): void {
   const { keys, children } = parent.children[index];
   const mid = Math.floor(keys.length / 2);
@@ -18,7 +16,8 @@ function splitChild(parent: BTreeNode, index: number): void {
 }
 
 export const proof: Proof = ({ stem, explanation }) => {
-  const key = Number(stem.match(/insertion of (\d+)/));
+  const mostKeys = stem.number(/or (\w+) keys/);
+  const key = stem.number(/insertion of (\d+)/);
   // An empty node above the root becomes the new root if the old one splits.
   const top: BTreeNode = { keys: [], children: [toBTree(stem.drawn[0])] };
   const currentRoot = (): BTreeNode => (top.keys.length ? top : top.children[0]);
@@ -28,7 +27,7 @@ export const proof: Proof = ({ stem, explanation }) => {
 
   const pictures = explanation.drawn.map(toBTree);
   for (const parent of ancestors) {
-    const overfull = parent.children.findIndex(({ keys }) => keys.length > MOST_KEYS);
+    const overfull = parent.children.findIndex(({ keys }) => keys.length > mostKeys);
     if (overfull < 0) break;
     splitChild(parent, overfull);
     assert.deepEqual(pictures.shift(), currentRoot());

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
-import { numbersAre, numbersIn, type Proof } from '@/content/kit';
-import { type DiagramNode, nodesOf } from '@/study/diagram/parse';
+import { highlightedNodes, numbersAre, numbersIn, type Proof } from '@/content/kit';
+import type { DiagramNode } from '@/study/diagram/parse';
 
 interface Interval {
   lo: number;
@@ -25,7 +25,7 @@ export const proof: Proof = ({ stem, explanation }) => {
   const found = stem.run<Search>('search')(toIntervals(stem.drawn[0]), lo, hi);
   const ends = found ? [found.lo, found.hi] : [];
 
-  const path = nodesOf(explanation.drawn[0]).filter((drawn) => drawn.highlighted);
+  const path = highlightedNodes(explanation.drawn[0]);
   assert.deepEqual(numbersIn(path[path.length - 1].keys[0]), ends);
   return numbersAre(...ends);
 };

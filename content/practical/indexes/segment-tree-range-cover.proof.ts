@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 
-import { numbersAre, type Proof, range, same, subsets } from '@/content/kit';
+import { highlightedLabels, numbersAre, type Proof, range, same, subsets } from '@/content/kit';
 import { endsOf, labelOf, segmentsOf, toSegments } from '@/content/reference/segment-tree';
-import { nodesOf } from '@/study/diagram/parse';
 
 export const proof: Proof = ({ stem, explanation }) => {
   const wanted = range(...endsOf(stem.match(/the range (\d+\.\.\d+)/)));
@@ -17,10 +16,6 @@ export const proof: Proof = ({ stem, explanation }) => {
     })
     .sort((first, second) => first.length - second.length);
 
-  const highlighted = nodesOf(explanation.drawn[0]).filter((drawn) => drawn.highlighted);
-  assert.deepEqual(
-    highlighted.map(({ keys }) => keys[0]),
-    smallest.map(labelOf),
-  );
+  assert.deepEqual(highlightedLabels(explanation.drawn[0]), smallest.map(labelOf));
   return numbersAre(smallest.length);
 };

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
 import {
+  callsOf,
   node,
   numbersAre,
   type Proof,
@@ -9,7 +10,6 @@ import {
   type Tree,
   type TreeNode,
 } from '@/content/kit';
-import { callsOf } from '@/content/reference/recursive-calls';
 
 function withGaps(root: Tree<string>): TreeNode<string> {
   return root ? node(root.val, withGaps(root.left), withGaps(root.right)) : node('·');

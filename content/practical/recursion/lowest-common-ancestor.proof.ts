@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { find, type Proof, type Tree, wordsAre } from '@/content/kit';
-import { assertNotes, callsOf } from '@/content/reference/recursive-calls';
+import { assertNotes, callsOf, find, type Proof, type Tree, wordsAre } from '@/content/kit';
 
 type Lettered = Tree<string>;
 

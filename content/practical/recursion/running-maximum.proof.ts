@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 
-import { numbersAre, type Proof, type Tree } from '@/content/kit';
-import { assertNotes, callsOf, highlightedIn } from '@/content/reference/recursive-calls';
+import {
+  assertNotes,
+  callsOf,
+  highlightedLabels,
+  numbersAre,
+  type Proof,
+  type Tree,
+} from '@/content/kit';
 
 export const proof: Proof = ({ stem, explanation }) => {
   const root = stem.binary();
@@ -12,6 +18,6 @@ export const proof: Proof = ({ stem, explanation }) => {
     (each) => `top ${calls.find(({ args }) => args[0] === each)?.args[1]}`,
   );
   const { result } = calls[calls.length - 1];
-  assert.equal(highlightedIn(explanation.drawn[0]).length, result);
+  assert.equal(highlightedLabels(explanation.drawn[0]).length, result);
   return numbersAre(result);
 };

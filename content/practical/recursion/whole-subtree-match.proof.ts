@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { type Proof, same, toBinary } from '@/content/kit';
+import { lettersIn, type Proof, same, toBinary } from '@/content/kit';
 import { nodesOf } from '@/study/diagram/parse';
 
 export const proof: Proof = ({ stem, explanation }) => {
@@ -11,5 +11,5 @@ export const proof: Proof = ({ stem, explanation }) => {
   const matchingTags = tagged
     .filter((each) => same(toBinary(each), pattern))
     .map(({ note }) => note);
-  return (option) => same(option.match(/[A-Z]/g), matchingTags);
+  return (option) => same(lettersIn(option), matchingTags);
 };

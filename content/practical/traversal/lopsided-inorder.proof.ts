@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { numbersAre, type Proof } from '@/content/kit';
-import { printedBy, turnsDrawn } from '@/content/reference/traversal';
+import { numbersAre, printedBy, type Proof, turnsDrawn } from '@/content/kit';
 
 export const proof: Proof = ({ stem, explanation }) => {
   const printed = printedBy<number>(stem.code[0], { root: stem.binary() }, 'inorder(root)');

@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 
-import { evaluate, postorder, preorder, type Proof, type TreeNode, values } from '@/content/kit';
-import { nodesOf } from '@/study/diagram/parse';
+import {
+  evaluate,
+  notedValues,
+  postorder,
+  preorder,
+  type Proof,
+  type TreeNode,
+  values,
+} from '@/content/kit';
 
 type Token = string | number;
 
@@ -23,7 +30,7 @@ export const proof: Proof = ({ stem, explanation }) => {
   const root = stem.binary<Token>();
   assert.equal(bracketedFromPostfix(values(postorder(root)).join(' ')), bracketed(root));
   assert.deepEqual(
-    nodesOf(explanation.drawn[0]).map(({ note, keys }) => Number(note ?? keys[0])),
+    notedValues(explanation.drawn[0]),
     preorder(root).map((subtree) => evaluate('', bracketed(subtree))),
   );
   return (option) => bracketedFromPostfix(option) === bracketed(root);

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { type Proof, wordsAre } from '@/content/kit';
-import { printedBy, turnsDrawn } from '@/content/reference/traversal';
+import { printedBy, type Proof, turnsDrawn, wordsAre } from '@/content/kit';
 
 export const proof: Proof = ({ stem, explanation }) => {
   const printed = printedBy(stem.code[0], { root: stem.general() }, 'walk(root)');
