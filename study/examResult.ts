@@ -18,18 +18,13 @@ export interface TopicScore {
   asked: number;
 }
 
-/** Derived from the attempt, so the order holds through resume and Result without being stored. */
-export function examShuffleSeed({ startedAt }: ExamAttempt, questionId: string): string {
-  return `${startedAt} ${questionId}`;
-}
-
 export function markExam(exam: Exam, catalog: Catalog): MarkedAnswer[] {
   return answerSheet(exam).map((answer) => ({
     questionId: answer.questionId,
     chosenIndex: answer.chosenIndex,
     flagged: answer.flagged,
     correct: isRight(answer, catalog),
-    shuffleSeed: examShuffleSeed(exam.attempt, answer.questionId),
+    shuffleSeed: exam.attempt.startedAt,
   }));
 }
 

@@ -1,3 +1,5 @@
+import { seededRandom, shuffled } from './random';
+
 export const TOPICS = ['fundamentals', 'practical', 'pitfalls', 'advanced'] as const;
 export type Topic = (typeof TOPICS)[number];
 
@@ -40,4 +42,9 @@ export function entryOf({ entries }: Catalog, id: string): CatalogEntry | undefi
 
 export function idsOfEntries(entries: readonly CatalogEntry[]): string[] {
   return entries.map(({ id }) => id);
+}
+
+/** The bank's option indexes in the order shown. An exam's seed is its start, so its order holds. */
+export function optionOrder({ id, options }: Question, seed: string): number[] {
+  return shuffled([...options.keys()], seededRandom(`${seed} ${id}`));
 }

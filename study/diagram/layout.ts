@@ -4,7 +4,7 @@ export const LABEL_SIZE = 13;
 export const NOTE_SIZE = 11;
 export const KEY_PADDING = 5;
 /** Labels are monospace, so their width is known without measuring. */
-const CHARACTER_EM = 0.6;
+export const CHARACTER_EM = 0.6;
 const NODE_SIZE = 30;
 const NOTE_HEIGHT = 12;
 const NODE_GAP = 7;
