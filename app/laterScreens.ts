@@ -1,0 +1,9 @@
+export { AnswerScreen } from './session/AnswerScreen';
+export { ExamScreen } from './exam/ExamScreen';
+export { ResultScreen } from './exam/ResultScreen';
+export { SessionScreen } from './session/SessionScreen';
+export { SummaryScreen } from './session/SummaryScreen';
+export { SettingsScreen } from './settings/SettingsScreen';
+export { ExamsScreen } from './tabs/ExamsScreen';
+export { PracticeScreen } from './tabs/PracticeScreen';
+export { ProgressScreen } from './tabs/ProgressScreen';

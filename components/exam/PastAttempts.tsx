@@ -1,0 +1,70 @@
+import { type ReactElement, useCallback, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Notice, ReadFailure } from '@/components/ui/Notice';
+import { useRead } from '@/hooks/useRead';
+import { deleteAttempt, examState } from '@/stores/exam';
+import { readPastAttempts } from '@/stores/history';
+import type { ExamAttempt } from '@/study/exam';
+import { scorePercent } from '@/study/examResult';
+
+import { AttemptRow } from './AttemptRow';
+
+const FIRST_PAGE = 5;
+const LATER_PAGE = 20;
+
+export function PastAttempts(): ReactElement | null {
+  const [most, setMost] = useState(FIRST_PAGE);
+  const [doomed, setDoomed] = useState<ExamAttempt | null>(null);
+  const read = useCallback(() => readPastAttempts(most), [most]);
+  const {
+    value: past,
+    failed,
+    reread,
+  } = useRead(
+    read,
+    useStore(examState, ({ pastVersion }) => pastVersion),
+  );
+
+  if (failed) return <ReadFailure subject="your past exams" onRetry={reread} />;
+  if (!past) return null;
+  if (past.total === 0) {
+    return (
+      <Notice
+        icon="document-text-outline"
+        title="No exams yet"
+        message="Sit one to see how ready you are. Exams never change your review schedule."
+      />
+    );
+  }
+  return (
+    <>
+      {past.attempts.map((attempt) => (
+        <AttemptRow key={attempt.id} attempt={attempt} onDelete={setDoomed} />
+      ))}
+      {past.total > most && (
+        <Button
+          kind="quiet"
+          label={`Show older (${past.total - most})`}
+          onPress={() => setMost(most + LATER_PAGE)}
+        />
+      )}
+      {doomed && (
+        <Dialog
+          isDestructive
+          icon="trash-outline"
+          title="Delete this exam?"
+          message={`Its score of ${scorePercent(doomed)}% and its answers will be gone for good.`}
+          confirmLabel="Delete"
+          onCancel={() => setDoomed(null)}
+          onConfirm={() => {
+            deleteAttempt(doomed.id);
+            setDoomed(null);
+          }}
+        />
+      )}
+    </>
+  );
+}

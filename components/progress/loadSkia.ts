@@ -1,0 +1,3 @@
+export function loadSkia(): Promise<typeof import('./SkiaDrawing')> {
+  return import('./SkiaDrawing');
+}

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+
+import { FieldRow, useControlStyle } from './FieldRow';
+import { type PickerProps, ValuePicker } from './ValuePicker';
+
+export function PickerRow<Value extends string | number>(props: PickerProps<Value>): ReactElement {
+  const control = useControlStyle();
+  return (
+    <FieldRow {...props}>
+      <ValuePicker {...props} style={control} />
+    </FieldRow>
+  );
+}

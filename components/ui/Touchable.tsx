@@ -1,0 +1,47 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { size } from '@/constants/theme';
+
+interface Props extends PropsWithChildren {
+  /** What a screen reader says. No control is made without it. */
+  label: string;
+  onPress: () => void;
+  role?: 'button' | 'radio' | 'switch';
+  checked?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+export function Touchable({
+  label,
+  role = 'button',
+  checked,
+  style,
+  ...props
+}: Props): ReactElement {
+  // Browsers press only real buttons on Space.
+  const spaceKey = role !== 'button' && {
+    onKeyDown: (event: { nativeEvent: { key: string }; preventDefault: () => void }): void => {
+      if (event.nativeEvent.key !== ' ' || props.disabled) return;
+      event.preventDefault();
+      props.onPress();
+    },
+  };
+  return (
+    <Pressable
+      {...props}
+      {...spaceKey}
+      role={role}
+      aria-label={label}
+      aria-checked={checked}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: size.target, minHeight: size.target },
+  pressed: { opacity: 0.65 },
+});

@@ -1,0 +1,2 @@
+/** A phone runs one copy of the app, so its claim on storage is never lost. */
+export function claimStorage(_onLost: () => void): void {}
