@@ -6,7 +6,7 @@ export const MINUTE = 60_000;
 export const DAY = 24 * 60 * MINUTE;
 export const MORNING = Date.parse('2027-03-10T09:00:00Z');
 
-export const questionOf = (id) => questions.find((question) => question.id === id);
+const questionOf = (id) => questions.find((question) => question.id === id);
 
 /** Uses the app through its screens, as a learner does. */
 export class Learner {
@@ -61,12 +61,16 @@ export class Learner {
   }
 
   optionOrder() {
-    return this.id(/^option-/).evaluateAll((options) => options.map((option) => option.dataset.testid));
+    return this.id(/^option-/).evaluateAll((options) =>
+      options.map((option) => option.dataset.testid),
+    );
   }
 
   async choose(isRight) {
     const question = await this.question();
-    await this.id(`option-${(question.correctIndex + (isRight ? 0 : 1)) % question.options.length}`).click();
+    await this.id(
+      `option-${(question.correctIndex + (isRight ? 0 : 1)) % question.options.length}`,
+    ).click();
     return question;
   }
 
@@ -117,9 +121,40 @@ export class Learner {
   /** Stored records whose names start with `prefix`. */
   stored(prefix) {
     return this.page.evaluate(
-      (start) => Object.keys(localStorage).filter((key) => key.startsWith(start)).sort().map((key) => JSON.parse(localStorage[key])),
+      (start) =>
+        Object.keys(localStorage)
+          .filter((key) => key.startsWith(start))
+          .sort()
+          .map((key) => JSON.parse(localStorage[key])),
       `trees:${prefix}`,
     );
+  }
+
+  /** Stores a submitted attempt for each list of ids, and restarts. */
+  async seedAttempts(papers) {
+    const startedAt = new Date(MORNING - DAY).toISOString();
+    const common = {
+      startedAt,
+      submittedAt: startedAt,
+      topics: [],
+      timeLimitSec: 90,
+      status: 'submitted',
+      score: 0,
+      usedMs: 0,
+      setBackMs: 0,
+    };
+    await this.page.evaluate(
+      (attempts) =>
+        attempts.forEach((attempt) =>
+          localStorage.setItem(`trees:attempt:${attempt.id}`, JSON.stringify(attempt)),
+        ),
+      papers.map((questionIds, index) => ({ ...common, id: index + 1, questionIds })),
+    );
+    await this.open();
+  }
+
+  openAttempt(id) {
+    return this.id(`attempt-${id}`).getByRole('button').first().click();
   }
 
   setVisibility(state) {

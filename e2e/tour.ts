@@ -30,7 +30,10 @@ export async function tour(learner, stop) {
   await learner.tap('Next');
   await learner.answer([false, ...times(7, true)]);
   await stop('summary');
-  await learner.id(/^answer-/).first().click();
+  await learner
+    .id(/^answer-/)
+    .first()
+    .click();
   await stop('missed-question');
   await learner.tap('Back');
   await learner.tap('Done');
@@ -66,7 +69,10 @@ export async function tour(learner, stop) {
   await stop('submit-dialog');
   await learner.confirm();
   await stop('result');
-  await learner.id(/^answer-/).nth(2).click();
+  await learner
+    .id(/^answer-/)
+    .nth(2)
+    .click();
   await stop('result-question');
   await learner.tap('Back');
   await learner.tap('Back');

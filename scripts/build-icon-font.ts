@@ -12,8 +12,14 @@ async function main(): Promise<void> {
   const icons = Object.entries(ionicons).filter(([name]) => name in listed);
   const characters = String.fromCodePoint(...icons.map(([, codePoint]) => codePoint));
   const font = await readFile(require.resolve(FULL_FONT));
-  await writeFile('assets/fonts/icons.ttf', await subsetFont(font, characters, { targetFormat: 'truetype' }));
-  await writeFile('assets/fonts/icons.json', `${JSON.stringify(Object.fromEntries(icons), null, 2)}\n`);
+  await writeFile(
+    'assets/fonts/icons.ttf',
+    await subsetFont(font, characters, { targetFormat: 'truetype' }),
+  );
+  await writeFile(
+    'assets/fonts/icons.json',
+    `${JSON.stringify(Object.fromEntries(icons), null, 2)}\n`,
+  );
 }
 
 void main();

@@ -29,6 +29,7 @@ function halt(status: 'loading' | Obstacle): number {
 }
 
 function reportDamage(): void {
+  save();
   showToast({
     title: 'Some saved progress was damaged',
     message: 'The unreadable part has been kept aside. Everything else is as you left it.',
@@ -38,11 +39,12 @@ function reportDamage(): void {
 export async function launch(storage: KeyValueStorage): Promise<void> {
   const thisLaunch = halt('loading');
   claimStorage(() => halt('other-tab'));
+  let isDamaged = false;
   try {
     const store = await openProgressStore(storage, () => {
+      isDamaged = true;
       // Nothing may be written before the launch succeeds.
-      if (useLaunch.getState().status === 'ready') save();
-      reportDamage();
+      if (useLaunch.getState().status === 'ready') reportDamage();
     });
     if (thisLaunch !== latestLaunch) return;
     connect(store);
@@ -53,6 +55,7 @@ export async function launch(storage: KeyValueStorage): Promise<void> {
     await beginDay();
     clockExam();
     save();
+    if (isDamaged) reportDamage();
     useLaunch.setState({ status: 'ready' });
   } catch (error) {
     if (thisLaunch === latestLaunch)

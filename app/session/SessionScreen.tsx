@@ -17,7 +17,14 @@ import { useTheme } from '@/hooks/useTheme';
 import { questionById } from '@/services/bank';
 import { feelVerdict } from '@/services/haptics';
 import { progressState } from '@/stores/progress';
-import { checkAnswer, chooseOption, isFinished, nextQuestion, useSession } from '@/stores/session';
+import {
+  checkAnswer,
+  chooseOption,
+  endSession,
+  isFinished,
+  nextQuestion,
+  useSession,
+} from '@/stores/session';
 import { summaryOf } from '@/stores/summary';
 
 function check(): void {
@@ -31,7 +38,9 @@ export function SessionScreen({ navigation }: ScreenProps<'Session'>): ReactElem
   const guard = useLeaveGuard(session !== null && !isFinished(session));
   const scrollRef = useScrollToTop(session?.position);
 
+  useEffect(() => endSession, []);
   useEffect(() => {
+    // The browser's forward button can lead back here after the session has ended.
     if (!session) navigation.goBack();
     else if (isFinished(session)) navigation.replace('Summary', summaryOf(session));
   }, [navigation, session]);

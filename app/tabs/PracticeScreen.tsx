@@ -38,7 +38,7 @@ export function PracticeScreen(): ReactElement {
       <PageHeader eyebrow="Ten questions at a time" title="Practice" />
       <LeadCard
         label="Across all topics"
-        figure="Drill what slips"
+        figure="Weakest first"
         note={
           hasSeenAny
             ? 'The questions you are most likely to have forgotten.'

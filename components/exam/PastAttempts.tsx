@@ -34,6 +34,7 @@ export function PastAttempts(): ReactElement | null {
     return (
       <Notice
         icon="document-text-outline"
+        testID="no-exams"
         title="No exams yet"
         message="Sit one to see how ready you are. Exams never change your review schedule."
       />

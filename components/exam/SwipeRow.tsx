@@ -23,7 +23,10 @@ export function SwipeRow({ onDragChange, onSwiped, children }: Props): ReactElem
         ref={swipeable}
         overshootRight={false}
         renderRightActions={() => (
-          <View style={[styles.action, { backgroundColor: colors.wrongTint }]}>
+          <View
+            testID="swipe-action"
+            style={[styles.action, { backgroundColor: colors.wrongTint }]}
+          >
             <Icon name="trash-outline" color="wrong" size={24} />
           </View>
         )}

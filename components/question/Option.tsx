@@ -34,7 +34,10 @@ export function Option({ text, index, look, onChoose }: Props): ReactElement {
   const { icon, tone, verdict } = LOOKS[look];
   const spans = parseInline(text);
   const surface = tone
-    ? { backgroundColor: colors[tones[tone].tint], borderColor: colors[tones[tone].ink] }
+    ? {
+        backgroundColor: colors[verdict ? tones[tone].tint : 'card'],
+        borderColor: colors[tones[tone].ink],
+      }
     : { backgroundColor: colors.card, borderColor: colors.hairline };
   return (
     <Touchable

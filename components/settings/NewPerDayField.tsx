@@ -34,7 +34,7 @@ export function NewPerDayField({ value }: { value: number }): ReactElement {
           aria-label={LABEL}
           inputMode="numeric"
           returnKeyType="done"
-          selectTextOnFocus
+
           allowFontScaling={false}
           value={typed}
           onFocus={() => setValueBefore(value)}

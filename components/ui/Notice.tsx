@@ -9,17 +9,18 @@ import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 
-export interface NoticeProps {
+interface NoticeProps {
   icon: IconName;
   title: string;
   message: string;
+  testID?: string;
   action?: { label: string; onPress: () => void };
 }
 
 /** An empty or failed state, with what to do next. */
-export function Notice({ icon, title, message, action }: NoticeProps): ReactElement {
+export function Notice({ icon, title, message, action, testID }: NoticeProps): ReactElement {
   return (
-    <Card style={styles.card}>
+    <Card testID={testID} style={styles.card}>
       <IconTile name={icon} />
       <AppText variant="section" role="heading" aria-level={2} style={styles.centred}>
         {title}
