@@ -25,10 +25,7 @@ const NO_BACK_GESTURE = { gestureEnabled: false };
 export function RootNavigator(): ReactElement {
   const { colors, isDark } = useTheme();
   const isStill = useReducedMotion();
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => setTimeout(laterScreens.load));
-    return () => cancelAnimationFrame(frame);
-  }, []);
+  useEffect(() => laterScreens.load(), []);
   const theme = {
     ...DefaultTheme,
     dark: isDark,

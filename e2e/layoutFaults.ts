@@ -3,9 +3,10 @@ export function layoutFaults() {
   const faults = [];
   const shown = (selector, root = document) =>
     [...root.querySelectorAll(selector)].filter((element) => element.checkVisibility());
+  const isWords = ({ textContent }) => !/^\p{Private_Use}$/u.test(textContent);
   const name = (element) => (element.ariaLabel ?? element.textContent).slice(0, 50);
 
-  for (const text of shown('[dir=auto]')) {
+  for (const text of shown('[dir=auto]').filter(isWords)) {
     const range = document.createRange();
     range.selectNodeContents(text);
     // A space at the end of a wrapped line may hang outside its box.

@@ -85,7 +85,8 @@ test('once open, review and exams need no connection and never load Skia', async
   page,
   context,
 }) => {
-  await page.waitForLoadState('networkidle');
+  await learner.tap('Settings');
+ await learner.tap('Back');
   const loaded = await page.evaluate(() =>
     performance.getEntriesByType('resource').map(({ name }) => name),
   );

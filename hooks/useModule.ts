@@ -6,7 +6,7 @@ interface Loaded<Module> {
   failed: boolean;
 }
 
-export interface Deferred<Module> {
+interface Deferred<Module> {
   state: StoreApi<Loaded<Module>>;
   load: () => void;
 }

@@ -11,7 +11,7 @@ export interface DayAccuracy {
   percent: number | null;
 }
 
-export interface PastAttempts {
+interface PastAttempts {
   attempts: ExamAttempt[];
   total: number;
 }

@@ -1,9 +1,9 @@
 import { clamp, DAY_MS, MINUTE_MS } from './units';
 
 export const AGAIN = 1;
-export const HARD = 2;
+const HARD = 2;
 export const GOOD = 3;
-export const EASY = 4;
+const EASY = 4;
 export const GRADES = [AGAIN, HARD, GOOD, EASY] as const;
 export type Grade = (typeof GRADES)[number];
 

@@ -3,7 +3,7 @@ import { fields, flag, listOf, orNull, row, text } from './shape';
 
 export const JOURNAL_KEY = 'trees:journal';
 
-export interface Journal {
+interface Journal {
   /** Every key that `changes` does not name is to go. This keeps a reset's journal small. */
   wipe: boolean;
   changes: [key: string, json: string | null][];
