@@ -86,7 +86,7 @@ test('once open, review and exams need no connection and never load Skia', async
   context,
 }) => {
   await learner.tap('Settings');
- await learner.tap('Back');
+  await learner.tap('Back');
   const loaded = await page.evaluate(() =>
     performance.getEntriesByType('resource').map(({ name }) => name),
   );
