@@ -2,6 +2,11 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// A module is run when first used, so the launch skips whatever Today does not call.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 config.resolver.resolveRequest = (context, name, platform) => {
   const isFrom = (library) => context.originModulePath.includes(library);
   // It imports all of date-fns for this one function, and Metro does not shake the rest out.
