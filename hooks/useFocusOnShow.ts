@@ -3,11 +3,11 @@ import type { View } from 'react-native';
 
 import { moveFocusTo } from '@/services/focus';
 
-/** Takes the screen reader and the keyboard to a view when it appears or its subject changes. */
-export function useFocusOnShow(subject?: unknown): RefObject<View | null> {
+/** Takes the screen reader and the keyboard to a view when it appears. */
+export function useFocusOnShow(): RefObject<View | null> {
   const ref = useRef<View>(null);
   useEffect(() => {
     if (ref.current) moveFocusTo(ref.current);
-  }, [subject]);
+  }, []);
   return ref;
 }

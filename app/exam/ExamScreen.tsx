@@ -3,14 +3,12 @@ import { useStore } from 'zustand';
 
 import type { ScreenProps } from '@/app/routes';
 import { ExamPaper } from '@/components/exam/ExamPaper';
-import { Dialog } from '@/components/ui/Dialog';
+import { LeaveGuard } from '@/components/ui/LeaveGuard';
 import { Screen } from '@/components/ui/Screen';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { examState } from '@/stores/exam';
 
 export function ExamScreen({ navigation }: ScreenProps<'Exam'>): ReactElement {
   const exam = useStore(examState, ({ running }) => running);
-  const guard = useLeaveGuard(exam !== null);
 
   useEffect(() => {
     if (exam) return;
@@ -23,17 +21,10 @@ export function ExamScreen({ navigation }: ScreenProps<'Exam'>): ReactElement {
   return (
     <>
       <ExamPaper exam={exam} />
-      {guard.isAsking && (
-        <Dialog
-          icon="exit-outline"
-          title="Leave the exam?"
-          message="The clock keeps running. Your answers are kept, and you can resume from Exams."
-          cancelLabel="Stay"
-          confirmLabel="Leave"
-          onCancel={guard.stay}
-          onConfirm={guard.leave}
-        />
-      )}
+      <LeaveGuard
+        title="Leave the exam?"
+        message="The clock keeps running. Your answers are kept, and you can resume from Exams."
+      />
     </>
   );
 }

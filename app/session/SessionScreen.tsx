@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { Activity, type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ScreenProps } from '@/app/routes';
@@ -7,11 +7,10 @@ import { Feedback } from '@/components/session/Feedback';
 import { GradePicker } from '@/components/session/GradePicker';
 import { SessionHeader } from '@/components/session/SessionHeader';
 import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
+import { LeaveGuard } from '@/components/ui/LeaveGuard';
 import { Screen } from '@/components/ui/Screen';
 import { TapGuard } from '@/components/ui/TapGuard';
 import { space } from '@/constants/theme';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useScrollToTop } from '@/hooks/useScrollToTop';
 import { useTheme } from '@/hooks/useTheme';
 import { questionById } from '@/services/bank';
@@ -35,7 +34,6 @@ function check(): void {
 export function SessionScreen({ navigation }: ScreenProps<'Session'>): ReactElement {
   const { isLargeText } = useTheme();
   const session = useSession((state) => state.session);
-  const guard = useLeaveGuard(session !== null && !isFinished(session));
   const scrollRef = useScrollToTop(session?.position);
 
   useEffect(() => endSession, []);
@@ -73,23 +71,22 @@ export function SessionScreen({ navigation }: ScreenProps<'Session'>): ReactElem
     >
       <QuestionView
         question={question}
+        upcoming={questionById(session.questionIds[position + 1])}
         shuffleSeed={session.shuffleSeed}
         chosenIndex={chosenIndex}
         onChoose={answer ? undefined : chooseOption}
       />
-      {answer && <Feedback question={question} chosenIndex={chosenIndex} scrollRef={scrollRef} />}
-      {isLargeText && grades}
-      {guard.isAsking && (
-        <Dialog
-          icon="exit-outline"
-          title="Leave this session?"
-          message="The answers you have checked are kept."
-          cancelLabel="Stay"
-          confirmLabel="Leave"
-          onCancel={guard.stay}
-          onConfirm={guard.leave}
+      {/* Built while the learner reads the question, so that Check only has to show it. */}
+      <Activity mode={answer ? 'visible' : 'hidden'}>
+        <Feedback
+          question={question}
+          chosenIndex={chosenIndex}
+          isUpcoming={!answer}
+          scrollRef={scrollRef}
         />
-      )}
+      </Activity>
+      {isLargeText && grades}
+      <LeaveGuard title="Leave this session?" message="The answers you have checked are kept." />
     </Screen>
   );
 }

@@ -65,6 +65,7 @@ export function ExamPaper({ exam }: { exam: Exam }): ReactElement {
         <TapGuard style={styles.question}>
           <ExamQuestion
             answer={sheet[position]}
+            upcomingId={exam.attempt.questionIds[position + 1]}
             heading={`Question ${position + 1} of ${sheet.length}`}
             shuffleSeed={exam.attempt.startedAt}
           />

@@ -14,11 +14,12 @@ import type { ExamAnswer } from '@/study/exam';
 
 interface Props {
   answer: ExamAnswer;
+  upcomingId: string;
   heading: string;
   shuffleSeed: string;
 }
 
-export function ExamQuestion({ answer, heading, shuffleSeed }: Props): ReactElement {
+export function ExamQuestion({ answer, upcomingId, heading, shuffleSeed }: Props): ReactElement {
   const { colors } = useTheme();
   const { questionId, chosenIndex, flagged } = answer;
   const question = questionById(questionId);
@@ -43,6 +44,7 @@ export function ExamQuestion({ answer, heading, shuffleSeed }: Props): ReactElem
       {question && (
         <QuestionView
           question={question}
+          upcoming={questionById(upcomingId)}
           shuffleSeed={shuffleSeed}
           chosenIndex={chosenIndex}
           onChoose={(index) => amendAnswer(questionId, { chosenIndex: index })}

@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
-import { useFocusOnShow } from '@/hooks/useFocusOnShow';
 import { optionOrder, type Question } from '@/study/question';
 
-import { Markdown } from './Markdown';
 import { Option, type OptionLook } from './Option';
+import { Stem } from './Stem';
 
 interface Props {
   question: Question;
+  /** The one that Next leads to. */
+  upcoming?: Question;
   shuffleSeed: string;
   chosenIndex: number | null;
   /** Without it the question is closed, and the right answer shows. */
@@ -18,11 +19,11 @@ interface Props {
 
 export function QuestionView({
   question,
+  upcoming,
   shuffleSeed,
   chosenIndex,
   onChoose,
 }: Props): ReactElement {
-  const stemRef = useFocusOnShow(question.id);
   const lookOf = (index: number): OptionLook => {
     const isChosen = index === chosenIndex;
     if (onChoose) return isChosen ? 'chosen' : 'open';
@@ -31,9 +32,8 @@ export function QuestionView({
   };
   return (
     <View style={styles.question}>
-      <View ref={stemRef} tabIndex={-1} testID={`question-${question.id}`}>
-        <Markdown source={question.stem} variant="stem" />
-      </View>
+      <Stem key={question.id} question={question} isUpcoming={false} />
+      {upcoming && <Stem key={upcoming.id} question={upcoming} isUpcoming />}
       <View role="radiogroup" aria-label="Options" style={styles.options}>
         {optionOrder(question, shuffleSeed).map((index, place) => (
           <Option

@@ -12,6 +12,7 @@ const CONTEXT_HEIGHT = 120;
 interface Props {
   question: Question;
   chosenIndex: number | null;
+  isUpcoming: boolean;
   scrollRef: RefObject<ScrollView | null>;
 }
 
@@ -19,10 +20,10 @@ interface Props {
 export function Feedback({ scrollRef, ...props }: Props): ReactElement {
   const verdictRef = useFocusOnShow();
   const isStill = useReducedMotion();
-  const hasScrolled = useRef(false);
+  const scrolledFor = useRef<Question>(null);
   const reveal = ({ nativeEvent }: LayoutChangeEvent): void => {
-    if (hasScrolled.current) return;
-    hasScrolled.current = true;
+    if (props.isUpcoming || scrolledFor.current === props.question) return;
+    scrolledFor.current = props.question;
     scrollRef.current?.scrollTo({
       y: Math.max(0, nativeEvent.layout.y - CONTEXT_HEIGHT),
       animated: !isStill,
