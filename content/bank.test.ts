@@ -63,6 +63,7 @@ test('each proof fails when its key is moved to any other option', () => {
 test.each([
   ['a broken diagram', 'C(_, F))', 'C(_, F)', 'expected ")"'],
   ['a tree that no longer matches its key', 'G(_, H)', 'G', 'the proof gives []'],
+  ['an edge behind a node', 'G(_, H)', 'G[1, 2, 3, 4, 5, 6, 7, 8]', 'passes behind another node'],
   ['no key', '[x]', '[ ]', '0 options are marked'],
   ['two keys', '[ ]', '[x]', '2 options are marked'],
   ['a bad difficulty', 'difficulty: 1', 'difficulty: 4', 'difficulty is 4'],

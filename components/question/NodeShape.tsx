@@ -44,7 +44,12 @@ export function NodeShape({
   const ink = highlighted ? colors.highlight : colors.main;
   const outline = { borderRadius: isBoxy ? radius.badge : radius.round, borderColor: ink };
   const fill = { backgroundColor: highlighted ? colors.flaggedTint : colors.mainTint };
-  const halo = highlighted && { borderColor: ink, boxShadow: `0 0 0 2px ${ink}` };
+  // On a solid node the ring would merge with the fill, so a gap parts them.
+  const isSolid = mark === 'red' || mark === 'black';
+  const halo = highlighted && {
+    borderColor: isSolid ? colors.card : ink,
+    boxShadow: `0 0 0 ${isSolid ? 2.5 : 2}px ${ink}`,
+  };
   return (
     <View
       testID={testID}

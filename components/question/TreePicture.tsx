@@ -3,37 +3,15 @@ import { StyleSheet, Text, type TextStyle, View, type ViewStyle } from 'react-na
 
 import { fonts, type Palette } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import {
-  KEY_PADDING,
-  LABEL_SIZE,
-  type Layout,
-  NOTE_SIZE,
-  type PlacedNode,
-} from '@/study/diagram/layout';
+import { type Edge, edgesOf } from '@/study/diagram/edges';
+import { LABEL_SIZE, type Layout, NOTE_SIZE, type PlacedNode } from '@/study/diagram/layout';
 
 import { NodeShape } from './NodeShape';
 
 const EDGE_WIDTH = 1.5;
 const LINE_HEIGHT = 1.2;
 
-/** In a B-tree, each edge leaves from the gap between the keys that bound its child. */
-function edgeStart(parent: PlacedNode, child: PlacedNode): { x: number; y: number } {
-  const { keys, children } = parent.node;
-  if (keys.length === 1 || children.length !== keys.length + 1) return parent;
-  const share = children.indexOf(child.node) / keys.length - 0.5;
-  return {
-    x: parent.x + share * (parent.width - KEY_PADDING),
-    y: parent.y + parent.height / 2 - KEY_PADDING,
-  };
-}
-
-function edgeFrame(parent: PlacedNode, child: PlacedNode, scale: number): ViewStyle {
-  const from = edgeStart(parent, child);
-  // Wide nodes are joined at the top, so that the edge does not pass behind a neighbour.
-  const to = {
-    x: child.x,
-    y: child.width > child.height ? child.y - child.height / 2 + 2 : child.y,
-  };
+function edgeFrame({ from, to }: Edge, scale: number): ViewStyle {
   const length = Math.hypot(to.x - from.x, to.y - from.y) * scale;
   return {
     left: ((from.x + to.x) * scale - length) / 2,
@@ -99,15 +77,12 @@ function drawNode(
 /** Plain views, so that a question never waits for Skia. */
 export function TreePicture({ layout, scale }: { layout: Layout; scale: number }): ReactElement {
   const { colors } = useTheme();
-  const edge = { backgroundColor: colors.outline };
+  const ink = { backgroundColor: colors.outline };
   return (
     <View aria-hidden style={{ width: layout.width * scale, height: layout.height * scale }}>
-      {layout.nodes.map(
-        (child, index) =>
-          child.parent && (
-            <View key={index} style={[styles.edge, edge, edgeFrame(child.parent, child, scale)]} />
-          ),
-      )}
+      {edgesOf(layout).map((edge, index) => (
+        <View key={index} style={[styles.edge, ink, edgeFrame(edge, scale)]} />
+      ))}
       {layout.nodes.map((placed, index) => drawNode(placed, index, scale, colors))}
     </View>
   );

@@ -1,5 +1,6 @@
-import { fencesOf, linesOf, readPassage } from '@/content/kit';
-import { layOut } from '@/study/diagram/layout';
+import { fencesOf, linesOf, range, readPassage } from '@/content/kit';
+import { type Edge, edgesOf } from '@/study/diagram/edges';
+import { layOut, type PlacedNode } from '@/study/diagram/layout';
 import { nodesOf, parseDiagram } from '@/study/diagram/parse';
 import { parseInline, parseMarkdown, plainText, type Span } from '@/study/markdown';
 import type { Question } from '@/study/question';
@@ -9,6 +10,9 @@ const MOST_CODE_LINES = 18;
 const MOST_NODES = 15;
 /** A 360 pt screen has 304 pt for a picture, and labels stay readable when shrunk by a tenth. */
 const WIDEST_FIGURE = 335;
+const EDGE_SAMPLES = 50;
+/** Nodes are rounded, so an edge may clip this much of their frame. */
+const CORNER = 2;
 const EXPLANATION_WORDS = { fewest: 45, most: 165 };
 const BY_POSITION = /\b(all|none|both) of the (above|below)\b|\boption [A-E1-5]\b/i;
 
@@ -30,11 +34,27 @@ function checkCode(source: string): void {
   }
 }
 
+function passesBehind({ parent, child, from, to }: Edge, other: PlacedNode): boolean {
+  if (other === parent || other === child) return false;
+  return range(0, EDGE_SAMPLES).some((step) => {
+    const along = (axis: 'x' | 'y'): number =>
+      Math.abs(from[axis] + ((to[axis] - from[axis]) * step) / EDGE_SAMPLES - other[axis]);
+    return along('x') < other.width / 2 - CORNER && along('y') < other.height / 2 - CORNER;
+  });
+}
+
 function checkDiagram(source: string): void {
   for (const { root } of parseDiagram(source)) {
-    const width = Math.round(layOut(root).width);
+    const layout = layOut(root);
+    const width = Math.round(layout.width);
     demand(nodesOf(root).length <= MOST_NODES, `a tree has over ${MOST_NODES} nodes`);
     demand(width <= WIDEST_FIGURE, `a tree is ${width} pt wide, over ${WIDEST_FIGURE}: ${source}`);
+    for (const edge of edgesOf(layout)) {
+      demand(
+        !layout.nodes.some((other) => passesBehind(edge, other)),
+        `the edge to ${edge.child.node.keys.join('|')} passes behind another node: ${source}`,
+      );
+    }
   }
 }
 
