@@ -13,7 +13,7 @@ import {
 } from '@/testing/device';
 import { sitExam, usedDevice } from '@/testing/usedDevice';
 
-import { save } from './connection';
+import { progressStore, save } from './connection';
 import { submitExam } from './exam';
 import { useLaunch } from './launch';
 import { resetProgress } from './settings';
@@ -56,6 +56,32 @@ test('writes that fail for a while show one toast, and lose nothing once they wo
   expect(await everything()).toEqual(inMemory);
 });
 
+test('a later spell of failing writes gets its own toast', async () => {
+  startReview();
+  const toastsAfter = async (writesLeft) => {
+    useToasts.setState({ toasts: [] });
+    storage.writesLeft = writesLeft;
+    answer(true);
+    await settle();
+    return toastTitles().length;
+  };
+  expect([await toastsAfter(0), await toastsAfter(Infinity), await toastsAfter(0)]).toEqual([
+    1, 0, 1,
+  ]);
+});
+
+test('a tab that has been replaced drops the writes it had queued', async () => {
+  const replaced = progressStore();
+  storage.writesLeft = 0;
+  startReview();
+  answer(true);
+  await settle();
+  await reboot(storage);
+  Object.assign(storage, { writesLeft: Infinity, writeCount: 0 });
+  await replaced.flush();
+  expect(storage.writeCount).toBe(0);
+});
+
 test('a reset frees a store that is nearly full', async () => {
   storage.limits.totalBytes = storage.totalBytes + 600;
   await resetProgress();
@@ -79,6 +105,13 @@ test('whichever read of a launch fails, nothing is written and trying again work
     await boot(flaky);
     expect(await everything()).toEqual(before);
   }
+});
+
+test('keys that cannot be listed are not taken for a fresh install', async () => {
+  const flaky = new MemoryStorage(storage.values);
+  jest.spyOn(flaky, 'getAllKeys').mockRejectedValueOnce(new Error('Disk'));
+  await boot(flaky);
+  expect([status(), flaky.writeCount]).toEqual(['read-failed', 0]);
 });
 
 test('a challenge that cannot be read is reported and not replaced', async () => {

@@ -58,6 +58,9 @@ async function runUntilKilled({ prepare, act }, writesAllowed) {
 function expectConsistent({ values }, { cards, logs, exams, running }) {
   expect(values.has('trees:journal')).toBe(false);
   expect(logs.map(({ id }) => id)).toEqual(logs.map((_, index) => index + 1));
+  expect([...values.keys()].filter((key) => key.startsWith('trees:card:')).sort()).toEqual(
+    cards.map(({ questionId }) => `trees:card:${questionId}`).sort(),
+  );
   for (const card of cards) {
     const own = logs.filter(({ questionId }) => questionId === card.questionId);
     expect(card).toMatchObject({
@@ -87,14 +90,17 @@ test.each(Object.entries(STEPS))(
 
     for (let cut = 0; cut <= whole.storage.writeCount; cut += 1) {
       const { storage, before } = await runUntilKilled(step, cut);
-      // The launch that recovers is itself killed after two writes.
-      const recovering = await boot(
-        Object.assign(new MemoryStorage(storage.values), { writesLeft: 2 }),
-      );
-      const recovered = await reboot(recovering);
-      const loaded = await everything();
-      expect(loaded).toEqual(cut === 0 && !step.launchFinishes ? before : after);
-      expectConsistent(recovered, loaded);
+      // The launch that recovers is itself killed at each of its writes.
+      const { writeCount } = await reboot(storage);
+      for (let writesLeft = 0; writesLeft <= writeCount; writesLeft += 1) {
+        const recovering = await boot(
+          Object.assign(new MemoryStorage(storage.values), { writesLeft }),
+        );
+        const recovered = await reboot(recovering);
+        const loaded = await everything();
+        expect(loaded).toEqual(cut === 0 && !step.launchFinishes ? before : after);
+        expectConsistent(recovered, loaded);
+      }
     }
   },
 );

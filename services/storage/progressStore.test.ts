@@ -142,6 +142,17 @@ describe.each([
   });
 });
 
+test('no record grows with the number of reviews in a day or a month', async () => {
+  const storage = new MemoryStorage();
+  const store = await open(storage);
+  for (let count = 0; count < 2000; count += 1)
+    answerAtRandom(store, 'a', 'practice', now.day, random);
+  await store.flush();
+  expect(Math.max(...[...storage.values.values()].map(({ length }) => length))).toBeLessThan(
+    15_000,
+  );
+});
+
 describe('with 50,000 reviews and 200 exams under Android’s limits', () => {
   const storage = Object.assign(new MemoryStorage(), { limits: ANDROID_LIMITS });
   let lived;
