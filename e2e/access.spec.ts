@@ -2,49 +2,118 @@ import { AxeBuilder } from '@axe-core/playwright';
 
 import { expect, test } from './fixtures';
 import { layoutFaults } from './layoutFaults';
+import { Learner } from './learner';
 import { tour } from './tour';
 
-for (const colorScheme of ['light', 'dark']) {
-  test(`axe finds nothing serious on any screen in ${colorScheme}`, async ({ learner, page }) => {
+/** The screens that stand in for the app when something is wrong. */
+async function obstacleTour(learner, stop) {
+  const { page } = learner;
+  const stopAt = async (title) => {
+    await expect(learner.text(title)).toBeVisible();
+    await stop(title);
+  };
+  await learner.open();
+  await learner.tab('Exams');
+  // The exam's timer pads its digits while it is being drawn.
+  await page.evaluate('window.padStart = "".padStart; String.prototype.padStart = null');
+  await learner.tap('Start exam');
+  await expect(learner.text('Something went wrong')).toBeVisible();
+  await page.evaluate('String.prototype.padStart = padStart; null');
+  await stop('Something went wrong');
+  await learner.tap('Back to Today');
+  await expect(learner.id('due-count')).toBeVisible();
+
+  const second = new Learner(await page.context().newPage(), learner.url);
+  await second.open();
+  await second.page.close();
+  await stopAt('Open in another tab');
+
+  await page.evaluate('window.getItem = localStorage.getItem; Storage.prototype.getItem = null');
+  await learner.tap('Use this tab');
+  await stopAt('Couldn’t read your progress');
+
+  await page.evaluate('Storage.prototype.getItem = getItem; localStorage["trees:format"] = 2');
+  await learner.tap('Try again');
+  await stopAt('This progress needs a newer app');
+}
+
+const TOURS = Object.entries({ screen: tour, 'failure screen': obstacleTour });
+
+for (const [kind, visit] of TOURS) {
+  for (const colorScheme of ['light', 'dark']) {
+    test(`axe finds nothing serious on any ${kind} in ${colorScheme}`, async ({
+      learner,
+      page,
+    }) => {
+      test.slow();
+      await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+      await visit(learner, async (screen) => {
+        const { violations } = await new AxeBuilder({ page }).analyze();
+        const serious = violations.filter(
+          ({ impact }) => impact === 'serious' || impact === 'critical',
+        );
+        expect
+          .soft(
+            serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 120)}`),
+            screen,
+          )
+          .toEqual([]);
+        expect.soft(await page.evaluate(layoutFaults), screen).toEqual([]);
+      });
+    });
+  }
+
+  test(`at 200% text and 320 pt no ${kind} is clipped and every button can be reached`, async ({
+    learner,
+    page,
+  }) => {
     test.slow();
-    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
-    await tour(learner, async (screen) => {
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      const serious = violations.filter(
-        ({ impact }) => impact === 'serious' || impact === 'critical',
-      );
-      expect
-        .soft(
-          serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 120)}`),
-          screen,
-        )
-        .toEqual([]);
+    await page.setViewportSize({ width: 320, height: 568 });
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await (
+      await page.context().newCDPSession(page)
+    ).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+    await visit(learner, async (screen) => {
+      if (screen === 'today')
+        await expect(learner.text('Start review')).toHaveCSS('font-size', '32px');
       expect.soft(await page.evaluate(layoutFaults), screen).toEqual([]);
+      const dialog = page.getByRole('dialog');
+      const buttons = await ((await dialog.count()) > 0 ? dialog : page)
+        .getByRole('button', { disabled: false })
+        .all();
+      for (const button of buttons) await button.click({ trial: true });
     });
   });
 }
 
-test('at 200% text on a 320 pt screen nothing is clipped and every button can be reached', async ({
+test('feedback, grades, flags and heatmap cells are spoken in full words', async ({
   learner,
   page,
 }) => {
-  test.slow();
-  await page.setViewportSize({ width: 320, height: 568 });
-  await page.emulateMedia({ reducedMotion: 'reduce' });
-  await (
-    await page.context().newCDPSession(page)
-  ).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
-  await tour(learner, async (screen) => {
-    if (screen === 'today')
-      await expect(learner.text('Start review')).toHaveCSS('font-size', '32px');
-    expect.soft(await page.evaluate(layoutFaults), screen).toEqual([]);
-    const dialog = page.getByRole('dialog');
-    const buttons = await ((await dialog.count()) > 0 ? dialog : page)
-      .getByRole('button', { disabled: false })
-      .all();
-    for (const button of new Set([...buttons.slice(0, 6), ...buttons.slice(-6)]))
-      await button.click({ trial: true });
-  });
+  await learner.open();
+  await learner.tap('Start review');
+  const { correctIndex, options } = await learner.check(false);
+  await expect.soft(page.locator(':focus')).toContainText(/Wrong.*The right answer is: ./);
+  await expect.soft(learner.id(`option-${correctIndex}`)).toHaveAccessibleName(/.\. Right answer$/);
+  await expect
+    .soft(learner.id(`option-${(correctIndex + 1) % options.length}`))
+    .toHaveAccessibleName(/.\. Your answer, wrong$/);
+  await expect.soft(learner.grade('Again')).toHaveAccessibleName('Again, back in 10 minutes');
+  await learner.leave();
+
+  await learner.tab('Progress');
+  await expect
+    .soft(learner.id('cell-fundamentals-basics'))
+    .toHaveAccessibleName('Fundamentals, Basics, mastery 0');
+  await expect
+    .soft(learner.id('cell-pitfalls-recursion'))
+    .toHaveAccessibleName('Common Pitfalls, Recursion, not started');
+
+  await learner.startExam();
+  await learner.tap('Flag for later');
+  await expect.soft(learner.button('Flagged for later. Remove flag')).toBeVisible();
+  await learner.tap('Question grid');
+  await expect.soft(learner.button('Question 1, unanswered, flagged, current')).toBeVisible();
 });
 
 test('a review and an exam can be done by keyboard', async ({ learner, page }) => {
@@ -98,13 +167,21 @@ for (const reducedMotion of ['reduce', 'no-preference']) {
         scroll.call(this, options);
       };
       addEventListener('animationstart', () => seen.add('fade'));
+      new MutationObserver(() => {
+        const toast = document.querySelector('[role=alert]');
+        if (toast?.style.transform.includes('-')) seen.add('drop');
+      }).observe(document.body, { subtree: true, childList: true });
       return seen;
     });
     await learner.tap('Start review');
     await learner.answer([true]);
     await learner.leave();
+    // A write that fails brings a toast.
+    await page.evaluate('Storage.prototype.setItem = null');
+    await learner.startExam();
+    await expect(page.getByRole('alert')).toBeVisible();
     expect(await motions.evaluate((seen) => [...seen])).toEqual(
-      reducedMotion === 'reduce' ? [] : ['scroll', 'fade'],
+      reducedMotion === 'reduce' ? [] : ['scroll', 'fade', 'drop'],
     );
   });
 }

@@ -85,6 +85,27 @@ test.describe('with one answer stored', () => {
     await expect(learner.text('This progress needs a newer app')).toBeVisible();
   });
 
+  test('after flying west into yesterday, the answer still counts for its own day', async ({
+    learner,
+    page,
+  }) => {
+    await learner.leave();
+    const landIn = async (timeZone) => {
+      // As on a phone: Intl learns of the new zone, and Date does not.
+      await page.evaluate((zone) => {
+        const { DateTimeFormat } = Intl;
+        Intl.DateTimeFormat = function (locale, options) {
+          return new DateTimeFormat(locale, { timeZone: zone, ...options });
+        };
+      }, timeZone);
+      await learner.setVisibility('visible');
+    };
+    await landIn('Pacific/Pago_Pago');
+    await expect(learner.text('0 due · 10 new')).toBeVisible();
+    await landIn('Europe/London');
+    await expect(learner.text('0 due · 9 new')).toBeVisible();
+  });
+
   test('two tabs never overwrite each other', async ({ learner, context, site }) => {
     const second = new Learner(await context.newPage(), site);
     await second.open();
