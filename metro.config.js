@@ -1,10 +1,23 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// A module is run when first used, so the launch skips whatever Today does not call.
+// A module is run when first used, so the launch skips whatever Today does not call. Screens are
+// exempt: they run as soon as they are loaded, so that the first tap does not wait for them.
+const screenFiles = ['app', 'components'].flatMap((folder) =>
+  readdirSync(path.join(__dirname, folder), { recursive: true }).map((file) => [
+    path.join(__dirname, folder, file),
+    true,
+  ]),
+);
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: { blockList: Object.fromEntries(screenFiles) },
+  },
 });
 
 config.resolver.resolveRequest = (context, name, platform) => {

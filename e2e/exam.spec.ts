@@ -1,4 +1,5 @@
 import { expect, test } from './fixtures';
+import { layoutFaults } from './layoutFaults';
 import { MINUTE, times } from './learner';
 
 test.beforeEach(({ learner }) => learner.open());
@@ -115,3 +116,24 @@ test('past attempts are listed newest first, a page at a time', async ({ learner
   await learner.id('answer-removed-question').click();
   await expect(learner.text('Your score is unchanged')).toBeVisible();
 });
+
+for (const colorScheme of ['light', 'dark']) {
+  test(`a whole 60-question exam fits the screen and is scored, in ${colorScheme}`, async ({
+    learner,
+    page,
+  }) => {
+    test.slow();
+    await page.emulateMedia({ colorScheme });
+    await learner.open();
+    await learner.tab('Exams');
+    await learner.pick('Length', '60 questions');
+    await learner.tap('Start exam');
+    for (let position = 0; position < 60; position += 1) {
+      if (position > 0) await learner.tap('Next');
+      const { id } = await learner.choose(position % 4 > 0);
+      expect.soft(await page.evaluate(layoutFaults), id).toEqual([]);
+    }
+    await learner.submit();
+    await expect(learner.id('exam-score')).toHaveText('45 of 60 · 75%');
+  });
+}

@@ -44,7 +44,8 @@ export function useControlStyle(): TextStyle {
     borderColor: colors.outline,
     backgroundColor: colors.card,
     color: colors.text,
-    fontSize: textVariants.body.fontSize * textScale,
+    // A picker cannot wrap, and its longest choice must fit the narrowest screen.
+    fontSize: textVariants.body.fontSize * Math.min(textScale, 1.5),
   };
 }
 
