@@ -8,6 +8,8 @@ import { radius, size, space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { ExamAnswer } from '@/study/exam';
 
+const GAP = 11;
+
 interface CellProps {
   position: number;
   isAnswered: boolean;
@@ -23,13 +25,15 @@ const Cell = memo(function Cell({
   isCurrent,
   onJump,
 }: CellProps): ReactElement {
-  const { colors, textScale } = useTheme();
+  const { colors, textScale, contentWidth } = useTheme();
   const states = [
     isAnswered ? 'answered' : 'unanswered',
     isFlagged && 'flagged',
     isCurrent && 'current',
   ];
   const side = size.target * Math.max(1, textScale * 0.7);
+  const columns = Math.floor((contentWidth + GAP) / (side + GAP));
+  const width = Math.floor((contentWidth + GAP) / columns) - GAP;
   const surface = isAnswered
     ? { backgroundColor: colors.main, borderColor: colors.main }
     : { backgroundColor: colors.card, borderColor: colors.outline };
@@ -38,7 +42,7 @@ const Cell = memo(function Cell({
     <Touchable
       label={[`Question ${position + 1}`, ...states.filter(Boolean)].join(', ')}
       onPress={() => onJump(position)}
-      style={[styles.cell, { width: side, height: side }, surface, ring]}
+      style={[styles.cell, { width, height: side }, surface, ring]}
     >
       <AppText variant="rowTitle" color={isAnswered ? 'onMain' : 'text'}>
         {position + 1}
@@ -85,7 +89,7 @@ export function QuestionGrid({ sheet, current, onJump }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   panel: { gap: space.xs },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 11, marginTop: space.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP, marginTop: space.md },
   cell: {
     borderRadius: radius.tile,
     borderWidth: 1,
