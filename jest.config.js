@@ -13,6 +13,11 @@ module.exports = {
     ...['ios', 'android'].map((platform) => ({
       ...shared,
       displayName: platform,
+      moduleNameMapper: {
+        ...shared.moduleNameMapper,
+        // The source that phones get. Jest would take a compiled copy, whose worklets Babel misses.
+        '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '$1/src/components/$2',
+      },
       preset: `jest-expo/${platform}`,
       testMatch: ['<rootDir>/**/*.test.tsx'],
       setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/nativeMocks.js'],
