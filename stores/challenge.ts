@@ -15,7 +15,7 @@ export async function loadTodaysChallenge(): Promise<void> {
   const store = progressStore();
   const { day } = progressState.getState().now;
   progressState.setState({ challenge: null });
-  const stored = store.hasChallenge(day.key) ? await store.getChallenge(day.key) : null;
+  const stored = store.mayHaveChallenge(day.key) ? await store.getChallenge(day.key) : null;
 
   const { deck, now, challenge: shown } = progressState.getState();
   const isOvertaken = store !== progressStore() || now.day.key !== day.key || shown !== null;

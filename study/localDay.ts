@@ -39,6 +39,10 @@ function utcDayKey(ms: number): DayKey {
   return new Date(ms).toISOString().slice(0, 10);
 }
 
+export function monthOf(key: DayKey): string {
+  return key.slice(0, 7);
+}
+
 export function addDays(key: DayKey, days: number): DayKey {
   return utcDayKey(Date.parse(key) + days * DAY_MS);
 }

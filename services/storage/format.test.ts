@@ -16,6 +16,7 @@ test('a store of format 1, with every kind of record and a write half done, open
     ),
     running: store.getRunningExam(),
     challenge: await store.getChallenge('2027-03-11'),
+    gatheredChallenge: await store.getChallenge('2027-01-20'),
     completedDays: store.getCompletedDays(),
     settings: store.getSettings(),
   }).toEqual(expected);

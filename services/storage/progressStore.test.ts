@@ -113,7 +113,8 @@ describe.each([
 
   test('a reset keeps the settings and the keys of others, and nothing else', async () => {
     await storage.multiSet([['other-app', 'kept']]);
-    await liveHistory(store, { reviews: 100, exams: 2 }, 'reset', now.ms);
+    await liveHistory(storage, { reviews: 100, exams: 2 }, 'reset', now.ms);
+    store = await open(storage);
     const settings = { ...DEFAULT_SETTINGS, newPerDay: 3 };
     store.putSettings(settings);
     store.resetAll();
@@ -157,12 +158,7 @@ describe('with 50,000 reviews and 200 exams under Android’s limits', () => {
   const storage = Object.assign(new MemoryStorage(), { limits: ANDROID_LIMITS });
   let lived;
   beforeAll(async () => {
-    lived = await liveHistory(
-      await open(storage),
-      { reviews: 50_000, exams: 200 },
-      'limits',
-      now.ms,
-    );
+    lived = await liveHistory(storage, { reviews: 50_000, exams: 200 }, 'limits', now.ms);
   });
 
   test('all of them come back, and the reviews take under 3 MB', async () => {
@@ -179,6 +175,13 @@ describe('with 50,000 reviews and 200 exams under Android’s limits', () => {
     expect(exams).toEqual(lived.exams);
     const reviewRecords = [...storage.values].filter(([key]) => key.startsWith('trees:reviews'));
     expect(reviewRecords.flat().join('').length).toBeLessThan(3e6);
+  });
+
+  test('outside exams, the small values that iOS rewrites on every write do not pile up', () => {
+    const small = [...storage.values].filter(
+      ([key, value]) => value.length <= 1024 && !/:(attempt|answers):/.test(key),
+    );
+    expect(small.flat().join('').length).toBeLessThan(65_000);
   });
 
   test('opening reads no history, and an answer writes what it does on day one', async () => {

@@ -44,7 +44,8 @@ export interface ProgressStore {
   listAnswers: (attemptId: number) => Promise<ExamAnswer[]>;
   deleteAttempt: (id: number) => void;
 
-  hasChallenge: (date: DayKey) => boolean;
+  /** False, without a read, for a day that surely has none. */
+  mayHaveChallenge: (date: DayKey) => boolean;
   getChallenge: (date: DayKey) => Promise<DailyChallenge | null>;
   putChallenge: (challenge: DailyChallenge) => void;
   getCompletedDays: () => DayRuns;
@@ -123,7 +124,7 @@ export async function openProgressStore(
     listAnswers: (attemptId) => shelves.attempts.answers(attemptId),
     deleteAttempt: (id) => shelves.attempts.remove(id),
 
-    hasChallenge: (date) => shelves.challenges.has(date),
+    mayHaveChallenge: (date) => shelves.challenges.mayHave(date),
     getChallenge: (date) => shelves.challenges.get(date),
     putChallenge: (challenge) => shelves.challenges.put(challenge),
     getCompletedDays: () => shelves.challenges.completedDays,

@@ -1,6 +1,6 @@
 import { MODES, type ReviewLog } from '@/study/answer';
 import { type Grade, GRADES } from '@/study/fsrs';
-import type { DayKey } from '@/study/localDay';
+import { type DayKey, monthOf } from '@/study/localDay';
 import type { Tally } from '@/study/mastery';
 
 import type { Records } from './records';
@@ -40,7 +40,6 @@ const pageShape = fields<Page>({
 });
 const chunkShape = listOf(pageShape);
 
-const monthOf = (day: DayKey): string => day.slice(0, 7);
 const nameOf = ({ number, month }: ChunkName): string => `${CHUNK}${number}:${month}`;
 
 function toRow(log: ReviewLog): Row {
