@@ -2,7 +2,9 @@
 export function layoutFaults() {
   const faults = [];
   const shown = (selector, root = document) =>
-    [...root.querySelectorAll(selector)].filter((element) => element.checkVisibility());
+    [...root.querySelectorAll(selector)].filter((element) =>
+      element.checkVisibility({ visibilityProperty: true }),
+    );
   const isWords = ({ textContent }) => !/^\p{Private_Use}$/u.test(textContent);
   const name = (element) => (element.ariaLabel ?? element.textContent).slice(0, 50);
 

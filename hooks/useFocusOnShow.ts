@@ -3,11 +3,14 @@ import type { View } from 'react-native';
 
 import { moveFocusTo } from '@/services/focus';
 
+import { useIsOffstage } from './useIsOffstage';
+
 /** Takes the screen reader and the keyboard to a view when it appears. */
 export function useFocusOnShow(): RefObject<View | null> {
   const ref = useRef<View>(null);
+  const isOffstage = useIsOffstage();
   useEffect(() => {
-    if (ref.current) moveFocusTo(ref.current);
-  }, []);
+    if (!isOffstage && ref.current) moveFocusTo(ref.current);
+  }, [isOffstage]);
   return ref;
 }

@@ -1,4 +1,4 @@
-import { Activity, type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ScreenProps } from '@/app/routes';
@@ -59,14 +59,14 @@ export function SessionScreen({ navigation }: ScreenProps<'Session'>): ReactElem
         />
       }
       footer={
-        answer ? (
-          <TapGuard style={styles.footer}>
-            {!isLargeText && grades}
-            <Button label="Next" onPress={nextQuestion} />
-          </TapGuard>
-        ) : (
-          <Button label="Check" disabled={chosenIndex === null} onPress={check} />
-        )
+        <TapGuard isArmed={answer !== null} style={styles.footer}>
+          {!isLargeText && grades}
+          <Button
+            label={answer ? 'Next' : 'Check'}
+            disabled={chosenIndex === null}
+            onPress={answer ? nextQuestion : check}
+          />
+        </TapGuard>
       }
     >
       <QuestionView
@@ -76,15 +76,12 @@ export function SessionScreen({ navigation }: ScreenProps<'Session'>): ReactElem
         chosenIndex={chosenIndex}
         onChoose={answer ? undefined : chooseOption}
       />
-      {/* Built while the learner reads the question, so that Check only has to show it. */}
-      <Activity mode={answer ? 'visible' : 'hidden'}>
-        <Feedback
-          question={question}
-          chosenIndex={chosenIndex}
-          isUpcoming={!answer}
-          scrollRef={scrollRef}
-        />
-      </Activity>
+      <Feedback
+        question={question}
+        chosenIndex={chosenIndex}
+        isChecked={answer !== null}
+        scrollRef={scrollRef}
+      />
       {isLargeText && grades}
       <LeaveGuard title="Leave this session?" message="The answers you have checked are kept." />
     </Screen>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { Offstage } from '@/components/ui/Offstage';
 import { Screen } from '@/components/ui/Screen';
 import { Stepper } from '@/components/ui/Stepper';
 import { TapGuard } from '@/components/ui/TapGuard';
@@ -25,10 +26,14 @@ export function ExamPaper({ exam }: { exam: Exam }): ReactElement {
     ),
   );
   const [isGridOpen, setGridOpen] = useState(false);
+  /** The cell under the finger. Its question is built while the finger is still down. */
+  const [aimedAt, setAimedAt] = useState<number | null>(null);
+  const built = (isGridOpen ? aimedAt : null) ?? position;
   const [isSubmitting, setSubmitting] = useState(false);
   const scrollRef = useScrollToTop(isGridOpen ? 'grid' : position);
   const goTo = (target: number): void => {
     setPosition(target);
+    setAimedAt(null);
     setGridOpen(false);
   };
   return (
@@ -58,19 +63,22 @@ export function ExamPaper({ exam }: { exam: Exam }): ReactElement {
         </Stepper>
       }
     >
-      {isGridOpen ? (
-        <QuestionGrid sheet={sheet} current={position} onJump={goTo} />
-      ) : (
-        // The second half of a double tap on Start or on the grid must not choose an option.
-        <TapGuard style={styles.question}>
-          <ExamQuestion
-            answer={sheet[position]}
-            upcomingId={exam.attempt.questionIds[position + 1]}
-            heading={`Question ${position + 1} of ${sheet.length}`}
-            shuffleSeed={exam.attempt.startedAt}
-          />
-        </TapGuard>
-      )}
+      <View>
+        <Offstage isOff={!isGridOpen}>
+          <QuestionGrid sheet={sheet} current={position} onAim={setAimedAt} onJump={goTo} />
+        </Offstage>
+        <Offstage isOff={isGridOpen}>
+          {/* The second half of a double tap on Start or on the grid must not choose an option. */}
+          <TapGuard isArmed={!isGridOpen} style={styles.question}>
+            <ExamQuestion
+              answer={sheet[built]}
+              upcomingId={exam.attempt.questionIds[built + 1]}
+              heading={`Question ${built + 1} of ${sheet.length}`}
+              shuffleSeed={exam.attempt.startedAt}
+            />
+          </TapGuard>
+        </Offstage>
+      </View>
       {isSubmitting && <SubmitDialog sheet={sheet} onCancel={() => setSubmitting(false)} />}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
@@ -12,6 +12,8 @@ import { scorePercent } from '@/study/examResult';
 
 import { AttemptRow } from './AttemptRow';
 
+/** About what a phone shows below the form. The rest of the page is drawn a moment later. */
+const FIRST_DRAWN = 2;
 const FIRST_PAGE = 5;
 const LATER_PAGE = 20;
 
@@ -27,6 +29,7 @@ export function PastAttempts(): ReactElement | null {
     read,
     useStore(examState, ({ pastVersion }) => pastVersion),
   );
+  const isFirstDraw = useDeferredValue(past) === null;
 
   if (failed) return <ReadFailure subject="your past exams" onRetry={reread} />;
   if (!past) return null;
@@ -42,10 +45,10 @@ export function PastAttempts(): ReactElement | null {
   }
   return (
     <>
-      {past.attempts.map((attempt) => (
+      {past.attempts.slice(0, isFirstDraw ? FIRST_DRAWN : most).map((attempt) => (
         <AttemptRow key={attempt.id} attempt={attempt} onDelete={setDoomed} />
       ))}
-      {past.total > most && (
+      {!isFirstDraw && past.total > most && (
         <Button
           kind="quiet"
           label={`Show older (${past.total - most})`}

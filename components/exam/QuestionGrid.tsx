@@ -15,6 +15,7 @@ interface CellProps {
   isAnswered: boolean;
   isFlagged: boolean;
   isCurrent: boolean;
+  onAim: (position: number) => void;
   onJump: (position: number) => void;
 }
 
@@ -23,6 +24,7 @@ const Cell = memo(function Cell({
   isAnswered,
   isFlagged,
   isCurrent,
+  onAim,
   onJump,
 }: CellProps): ReactElement {
   const { colors, textScale, contentWidth } = useTheme();
@@ -41,6 +43,7 @@ const Cell = memo(function Cell({
   return (
     <Touchable
       label={[`Question ${position + 1}`, ...states.filter(Boolean)].join(', ')}
+      onPressIn={() => onAim(position)}
       onPress={() => onJump(position)}
       style={[styles.cell, { width, height: side }, surface, ring]}
     >
@@ -59,10 +62,11 @@ const Cell = memo(function Cell({
 interface Props {
   sheet: readonly ExamAnswer[];
   current: number;
+  onAim: (position: number) => void;
   onJump: (position: number) => void;
 }
 
-export function QuestionGrid({ sheet, current, onJump }: Props): ReactElement {
+export function QuestionGrid({ sheet, current, onAim, onJump }: Props): ReactElement {
   return (
     <View style={styles.panel}>
       <AppText variant="section" role="heading" aria-level={2}>
@@ -79,6 +83,7 @@ export function QuestionGrid({ sheet, current, onJump }: Props): ReactElement {
             isAnswered={chosenIndex !== null}
             isFlagged={flagged}
             isCurrent={position === current}
+            onAim={onAim}
             onJump={onJump}
           />
         ))}

@@ -1,36 +1,24 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
+import { useIsOffstage } from '@/hooks/useIsOffstage';
 import type { Question } from '@/study/question';
 
 import { Markdown } from './Markdown';
 import { VerdictBanner } from './VerdictBanner';
 
-interface Props extends Pick<ViewProps, 'onLayout'> {
+interface Props {
   question: Question;
   chosenIndex: number | null;
-  /** Being built out of sight, before there is an answer to judge. */
-  isUpcoming?: boolean;
   verdictRef?: Ref<View>;
 }
 
-export function Explanation({
-  question,
-  chosenIndex,
-  isUpcoming,
-  verdictRef,
-  onLayout,
-}: Props): ReactElement {
+export function Explanation({ question, chosenIndex, verdictRef }: Props): ReactElement {
+  const isOffstage = useIsOffstage();
   return (
-    <View
-      testID={isUpcoming ? undefined : 'explanation'}
-      onLayout={onLayout}
-      style={styles.explanation}
-    >
-      {!isUpcoming && (
-        <VerdictBanner ref={verdictRef} question={question} chosenIndex={chosenIndex} />
-      )}
+    <View testID={isOffstage ? undefined : 'explanation'} style={styles.explanation}>
+      <VerdictBanner ref={verdictRef} question={question} chosenIndex={chosenIndex} />
       <Markdown source={question.explanation} variant="body" />
     </View>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Offstage } from '@/components/ui/Offstage';
 import { space } from '@/constants/theme';
 import { optionOrder, type Question } from '@/study/question';
 
@@ -32,8 +33,16 @@ export function QuestionView({
   };
   return (
     <View style={styles.question}>
-      <Stem key={question.id} question={question} isUpcoming={false} />
-      {upcoming && <Stem key={upcoming.id} question={upcoming} isUpcoming />}
+      <View>
+        {[question, upcoming].map(
+          (each) =>
+            each && (
+              <Offstage key={each.id} isOff={each !== question}>
+                <Stem question={each} />
+              </Offstage>
+            ),
+        )}
+      </View>
       <View role="radiogroup" aria-label="Options" style={styles.options}>
         {optionOrder(question, shuffleSeed).map((index, place) => (
           <Option

@@ -1,30 +1,18 @@
-import { Activity, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useFocusOnShow } from '@/hooks/useFocusOnShow';
+import { useIsOffstage } from '@/hooks/useIsOffstage';
 import type { Question } from '@/study/question';
 
 import { Markdown } from './Markdown';
 
-interface Props {
-  question: Question;
-  /** An upcoming stem is built in idle time and stays hidden, so that Next only has to show it. */
-  isUpcoming: boolean;
-}
-
-function StemText({ question, isUpcoming }: Props): ReactElement {
+export function Stem({ question }: { question: Question }): ReactElement {
   const ref = useFocusOnShow();
+  const isOffstage = useIsOffstage();
   return (
-    <View ref={ref} tabIndex={-1} testID={isUpcoming ? undefined : `question-${question.id}`}>
+    <View ref={ref} tabIndex={-1} testID={isOffstage ? undefined : `question-${question.id}`}>
       <Markdown source={question.stem} variant="stem" />
     </View>
-  );
-}
-
-export function Stem(props: Props): ReactElement {
-  return (
-    <Activity mode={props.isUpcoming ? 'hidden' : 'visible'}>
-      <StemText {...props} />
-    </Activity>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import {
   type ColorName,
@@ -26,12 +26,17 @@ export function AppText({
   const { colors, textScale } = useTheme();
   const base: TextVariant = textVariants[variant];
   const scale = Math.min(textScale, mostScale);
-  const scaled = { fontSize: base.fontSize * scale, lineHeight: base.lineHeight * scale };
+  const scaled = scale !== 1 && {
+    fontSize: base.fontSize * scale,
+    lineHeight: base.lineHeight * scale,
+  };
   return (
     <Text
       {...props}
       allowFontScaling={false}
-      style={[base, scaled, { color: colors[color] }, style]}
+      style={[styles[variant], scaled, { color: colors[color] }, style]}
     />
   );
 }
+
+const styles = StyleSheet.create(textVariants);

@@ -7,12 +7,16 @@ interface Props extends PropsWithChildren {
   /** What a screen reader says. No control is made without it. */
   label: string;
   onPress: () => void;
+  onPressIn?: () => void;
   role?: 'button' | 'radio' | 'switch';
   checked?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
+
+/** React Native for Web waits 50 ms before it shows a press. Phones do not. */
+const AT_ONCE = { delayPressIn: 0 };
 
 export function Touchable({
   label,
@@ -33,6 +37,7 @@ export function Touchable({
     <Pressable
       {...props}
       {...spaceKey}
+      {...AT_ONCE}
       role={role}
       aria-label={label}
       aria-checked={checked}
