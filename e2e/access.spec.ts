@@ -116,6 +116,30 @@ test('feedback, grades, flags and heatmap cells are spoken in full words', async
   await expect.soft(learner.button('Question 1, unanswered, flagged, current')).toBeVisible();
 });
 
+test('what is built ahead of a tap cannot be seen, heard or tabbed to', async ({
+  learner,
+  page,
+}) => {
+  const expectUnreachable = async (words) => {
+    await expect(page.getByText(words)).toBeAttached();
+    await expect(page.getByText(words)).toBeHidden();
+    expect(await page.locator('body').ariaSnapshot()).not.toContain(words);
+    for (let presses = 0; presses < 20; presses += 1) {
+      await page.keyboard.press('Tab');
+      await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+    }
+  };
+  await learner.open();
+  await learner.tap('Start review');
+  await learner.choose(false);
+  await expectUnreachable('The right answer is');
+  await learner.leave();
+  await learner.startExam();
+  await expectUnreachable('All questions');
+  await learner.tap('Question grid');
+  await expectUnreachable('Flag for later');
+});
+
 test('a review and an exam can be done by keyboard', async ({ learner, page }) => {
   const operate = async (control, key = 'Enter') => {
     await expect(control).toBeVisible();

@@ -137,3 +137,18 @@ for (const colorScheme of ['light', 'dark']) {
     await expect(learner.id('exam-score')).toHaveText('45 of 60 · 75%');
   });
 }
+
+test('a press that slides off a grid cell goes nowhere', async ({ learner, page }) => {
+  await learner.open();
+  await learner.startExam();
+  const first = await learner.question();
+  await learner.tap('Question grid');
+  await learner.button('Question 7, unanswered').hover();
+  await page.mouse.down();
+  await expect(page.getByText('Question 7 of 20')).toBeAttached();
+  await learner.text('All questions').hover();
+  await page.mouse.up();
+  await learner.tap('Hide question grid');
+  await expect(learner.text('Question 1 of 20')).toBeVisible();
+  await expect(learner.id(`question-${first.id}`)).toBeFocused();
+});
