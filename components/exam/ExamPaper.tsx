@@ -27,14 +27,17 @@ export function ExamPaper({ exam }: { exam: Exam }): ReactElement {
   );
   const [isGridOpen, setGridOpen] = useState(false);
   /** The cell under the finger. Its question is built while the finger is still down. */
-  const [aimedAt, setAimedAt] = useState<number | null>(null);
-  const built = (isGridOpen ? aimedAt : null) ?? position;
+  const [aimedAt, setAimedAt] = useState(position);
+  const built = isGridOpen ? aimedAt : position;
   const [isSubmitting, setSubmitting] = useState(false);
   const scrollRef = useScrollToTop(isGridOpen ? 'grid' : position);
   const goTo = (target: number): void => {
     setPosition(target);
-    setAimedAt(null);
     setGridOpen(false);
+  };
+  const toggleGrid = (): void => {
+    setAimedAt(position);
+    setGridOpen(!isGridOpen);
   };
   return (
     <Screen
@@ -58,7 +61,7 @@ export function ExamPaper({ exam }: { exam: Exam }): ReactElement {
           <IconButton
             icon={isGridOpen ? 'grid' : 'grid-outline'}
             label={isGridOpen ? 'Hide question grid' : 'Question grid'}
-            onPress={() => setGridOpen(!isGridOpen)}
+            onPress={toggleGrid}
           />
         </Stepper>
       }
